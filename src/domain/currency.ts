@@ -1,0 +1,66 @@
+/** Symbols and names that people write beside an amount, by ISO 4217 code, in lowercase. */
+const CURRENCY_ALIASES: Record<string, string[]> = {
+  ARS: ['$', 'ar$', 'peso', 'pesos'],
+  AUD: ['$', 'a$', 'au$', 'dollar', 'dollars'],
+  BRL: ['r$', 'real', 'reais'],
+  CAD: ['$', 'c$', 'ca$', 'dollar', 'dollars'],
+  CHF: ['fr', 'sfr', 'franc', 'francs', 'franken'],
+  CLP: ['$', 'peso', 'pesos'],
+  CNY: ['¥', 'cn¥', '元', 'rmb', 'yuan'],
+  CZK: ['kč', 'koruna', 'korun'],
+  DKK: ['kr', 'krone', 'kroner'],
+  EUR: ['€', 'euro', 'euros'],
+  GBP: ['£', 'pound', 'pounds'],
+  HKD: ['$', 'hk$', 'dollar', 'dollars'],
+  HUF: ['ft', 'forint'],
+  IDR: ['rp', 'rupiah'],
+  ILS: ['₪', 'shekel', 'shekels'],
+  INR: ['₹', 'rs', 'rupee', 'rupees'],
+  JPY: ['¥', 'jp¥', '円', 'yen'],
+  KRW: ['₩', '원', 'won'],
+  MXN: ['$', 'mx$', 'peso', 'pesos'],
+  MYR: ['rm', 'ringgit'],
+  NOK: ['kr', 'krone', 'kroner'],
+  NZD: ['$', 'nz$', 'dollar', 'dollars'],
+  PHP: ['₱', 'peso', 'pesos'],
+  PLN: ['zł', 'zl', 'złoty', 'zloty'],
+  RON: ['lei', 'leu'],
+  RUB: ['₽', 'руб', 'ruble', 'rubles', 'rouble', 'roubles'],
+  SEK: ['kr', 'krona', 'kronor'],
+  SGD: ['$', 's$', 'dollar', 'dollars'],
+  THB: ['฿', 'บาท', 'baht'],
+  TRY: ['₺', 'tl', 'lira'],
+  TWD: ['$', 'nt$', 'ntd', '元', 'dollar', 'dollars'],
+  UAH: ['₴', 'грн', 'hryvnia'],
+  USD: ['$', 'us$', 'dollar', 'dollars', 'usdollar', 'usdollars', 'ドル'],
+  VND: ['₫', 'đ', 'dong'],
+  ZAR: ['r', 'rand'],
+};
+
+/** A Unicode currency sign with an optional country prefix, or the shape of an ISO 4217 code. */
+const CURRENCY_SHAPE_PATTERN = /^(?:[A-Z]{0,3} ?\p{Sc}|[A-Z]{3})$/u;
+
+function normalizeCurrencyLabel(label: string): string {
+  return label.normalize('NFKC').toLowerCase().replace(/[\s.]/g, '');
+}
+
+/** Returns every ISO code that `label` can denote: "¥" gives CNY and JPY. */
+function findCurrencyCodes(label: string): string[] {
+  const normalizedLabel = normalizeCurrencyLabel(label);
+  return Object.entries(CURRENCY_ALIASES)
+    .filter(([code, aliases]) => [code.toLowerCase(), ...aliases].includes(normalizedLabel))
+    .map(([code]) => code);
+}
+
+export function isCurrencyLabel(label: string): boolean {
+  return CURRENCY_SHAPE_PATTERN.test(label) || findCurrencyCodes(label).length > 0;
+}
+
+/** Returns whether two symbols, codes or names can denote one currency, such as "USD" and "$". */
+export function isSameCurrency(firstLabel: string, secondLabel: string): boolean {
+  if (normalizeCurrencyLabel(firstLabel) === normalizeCurrencyLabel(secondLabel)) {
+    return true;
+  }
+  const secondCodes = findCurrencyCodes(secondLabel);
+  return findCurrencyCodes(firstLabel).some((code) => secondCodes.includes(code));
+}

@@ -1,0 +1,78 @@
+import type { Timestamp } from './dates';
+
+export const PAINT_TYPES = ['lacquer', 'water', 'enamel', 'other'] as const;
+export type PaintType = (typeof PAINT_TYPES)[number];
+
+export const PAINT_TYPE_LABELS: Record<PaintType, string> = {
+  lacquer: 'Lacquer',
+  water: 'Water-based',
+  enamel: 'Enamel',
+  other: 'Other',
+};
+
+export const PAINT_FINISHES = [
+  'gloss',
+  'semi_gloss',
+  'matte',
+  'metallic',
+  'clear',
+  'pearl',
+] as const;
+export type PaintFinish = (typeof PAINT_FINISHES)[number];
+
+export const PAINT_FINISH_LABELS: Record<PaintFinish, string> = {
+  gloss: 'Gloss',
+  semi_gloss: 'Semi-gloss',
+  matte: 'Matte',
+  metallic: 'Metallic',
+  clear: 'Clear',
+  pearl: 'Pearl',
+};
+
+export const PAINT_QUANTITIES = ['full', 'half', 'low', 'empty'] as const;
+export type PaintQuantity = (typeof PAINT_QUANTITIES)[number];
+
+export const PAINT_QUANTITY_LABELS: Record<PaintQuantity, string> = {
+  full: 'Full',
+  half: 'Half',
+  low: 'Low',
+  empty: 'Empty',
+};
+
+export const PAINT_ROLES = ['base', 'mix', 'thinner'] as const;
+export type PaintRole = (typeof PAINT_ROLES)[number];
+
+export const PAINT_ROLE_LABELS: Record<PaintRole, string> = {
+  base: 'Base',
+  mix: 'Mix',
+  thinner: 'Thinner',
+};
+
+export interface Paint {
+  id: string;
+  /** Empty if not set. */
+  brand: string;
+  code: string | null;
+  /** May be empty if `code` is set. */
+  name: string;
+  type: PaintType;
+  finish: PaintFinish;
+  /** Uppercase `#RRGGBB`. */
+  swatchHex: string;
+  quantity: PaintQuantity;
+  wishlist: boolean;
+  /** 0 for a paint that is only on the wishlist. */
+  ownedCount: number;
+  notes: string;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+}
+
+/** Returns text such as "L-05 Cobalt Blue". */
+export function formatPaintTitle({ code, name }: Pick<Paint, 'code' | 'name'>): string {
+  return [code, name].filter(Boolean).join(' ');
+}
+
+export function formatBrand(brand: string): string {
+  return brand || 'No brand';
+}
