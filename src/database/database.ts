@@ -1,0 +1,62 @@
+import { drizzle, type ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite/driver';
+import type { SQLiteDatabase } from 'expo-sqlite';
+import type {
+  SqliteConnection,
+  SqliteExecution,
+  SqliteStatement,
+  SqliteValue,
+} from '../services/sqliteConnection';
+
+/** Drizzle's query builder. Its `transaction` is left out in favor of `runTransaction`. */
+export interface Database extends Pick<
+  ExpoSQLiteDatabase,
+  'select' | 'selectDistinct' | 'insert' | 'update' | 'delete'
+> {
+  connection: SqliteConnection;
+}
+
+function finalizeFailedStatement(statement: SqliteStatement): void {
+  try {
+    statement.finalizeSync();
+  } catch {
+    // SQLite frees the statement and repeats its execution error, which the caller rethrows.
+  }
+}
+
+/** Prepares `source`, reads every row and finalizes the statement exactly once. */
+export function executeStatement(
+  connection: SqliteConnection,
+  source: string,
+  parameters: SqliteValue[] = [],
+): SqliteExecution {
+  const statement = connection.prepareSync(source);
+  let execution: SqliteExecution;
+  let rows: unknown[];
+  try {
+    execution = statement.executeForRawResultSync(parameters);
+    rows = execution.getAllSync();
+  } catch (error) {
+    finalizeFailedStatement(statement);
+    throw error;
+  }
+  statement.finalizeSync();
+  const { changes, lastInsertRowId } = execution;
+  return { changes, lastInsertRowId, getAllSync: () => rows };
+}
+
+/**
+ * Drizzle's Expo driver never finalizes a statement, which leaks native memory until the
+ * connection closes. This client defers preparation and finalizes after each execution.
+ */
+export function createDatabase(connection: SqliteConnection): Database & ExpoSQLiteDatabase {
+  const client = {
+    prepareSync(source: string): Record<string, (parameters: SqliteValue[]) => SqliteExecution> {
+      const execute = (parameters: SqliteValue[]): SqliteExecution =>
+        executeStatement(connection, source, parameters);
+      return { executeSync: execute, executeForRawResultSync: execute };
+    },
+  };
+  // The driver's parameter type is the whole SQLiteDatabase class, but it calls only prepareSync.
+  const queryBuilder = drizzle(client as unknown as SQLiteDatabase, { casing: 'snake_case' });
+  return Object.assign(queryBuilder, { connection });
+}

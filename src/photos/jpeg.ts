@@ -1,0 +1,26 @@
+import type { FileStorage, StoredFile } from '../services/fileStorage';
+
+const MARKER_LENGTH = 2;
+const START_OF_IMAGE_MARKER = [0xff, 0xd8];
+const END_OF_IMAGE_MARKER = [0xff, 0xd9];
+
+function isMarker(bytes: Uint8Array, marker: number[]): boolean {
+  return marker.every((byte, index) => bytes[index] === byte);
+}
+
+/** Returns whether `file` begins and ends with the JPEG markers, which a truncated file does not. */
+export function isCompleteJpeg(files: FileStorage, file: StoredFile): boolean {
+  const sizeBytes = files.getFileInfo(file)?.sizeBytes ?? 0;
+  if (sizeBytes < 2 * MARKER_LENGTH) {
+    return false;
+  }
+  const reader = files.openReader(file);
+  try {
+    const firstBytes = reader.readBytes(MARKER_LENGTH);
+    reader.seek(sizeBytes - MARKER_LENGTH);
+    const lastBytes = reader.readBytes(MARKER_LENGTH);
+    return isMarker(firstBytes, START_OF_IMAGE_MARKER) && isMarker(lastBytes, END_OF_IMAGE_MARKER);
+  } finally {
+    reader.close();
+  }
+}
