@@ -50,3 +50,19 @@ export async function encodeJpeg(
     context.release();
   }
 }
+
+/** Resolves with `sourceUri` if the image already has `size`, otherwise with a temporary copy. */
+export async function resizePng(sourceUri: string, size: ImageSize): Promise<string> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  try {
+    const { width, height } = await measureImage(context);
+    if (width === size.width && height === size.height) {
+      return sourceUri;
+    }
+    context.resize(size);
+    const { uri } = await saveImage(context, { format: SaveFormat.PNG });
+    return uri;
+  } finally {
+    context.release();
+  }
+}

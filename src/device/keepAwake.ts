@@ -1,0 +1,5 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+export function setKeepAwake(isEnabled: boolean): Promise<void> {
+  return isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake();
+}
