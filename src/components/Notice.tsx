@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { type Tone, TONE_COLORS } from '../theme/colors';
+import { radius, spacing } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { TextLink } from './TextLink';
+
+interface NoticeProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({ icon, title, message, tone = 'warning', action }: NoticeProps): ReactNode {
+  const { colors } = useTheme();
+  const { content, container } = TONE_COLORS[tone];
+  return (
+    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[container] }]}>
+      <Icon name={icon} color={content} />
+      <View style={styles.text}>
+        <AppText variant="smallStrong" color={content}>
+          {title}
+        </AppText>
+        {message ? (
+          <AppText variant="small" color={content}>
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {action && (
+        <View style={styles.action}>
+          <TextLink {...action} color={content} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radius.control,
+  },
+  text: { flex: 1, paddingVertical: spacing.md },
+  action: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    maxWidth: '40%',
+    paddingHorizontal: spacing.sm,
+  },
+});
