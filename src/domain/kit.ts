@@ -1,4 +1,5 @@
 import type { CalendarDate, Timestamp } from './dates';
+import type { PhotoFile } from './photo';
 
 export const KIT_STATUSES = ['unopened', 'in_progress', 'completed', 'on_hold'] as const;
 export type KitStatus = (typeof KIT_STATUSES)[number];
@@ -15,6 +16,15 @@ export const NON_SCALE = 'Non-scale';
 export const STANDARD_SCALES = ['1/144', '1/100', '1/60', NON_SCALE];
 
 export type KitSortOrder = 'added' | 'name' | 'price';
+
+export interface KitFilter {
+  /** Null matches every status. */
+  status: KitStatus | null;
+  query: string;
+  sortOrder: KitSortOrder;
+}
+
+export type KitCounts = Record<KitStatus | 'total', number>;
 
 export interface Kit {
   id: string;
@@ -34,6 +44,10 @@ export interface Kit {
   completedAt: Timestamp | null;
   createdAt: Timestamp;
   updatedAt: Timestamp;
+}
+
+export interface KitWithCover extends Kit {
+  cover: PhotoFile | null;
 }
 
 export type KitProgress = Pick<Kit, 'status' | 'startedAt' | 'completedAt'>;

@@ -1,0 +1,39 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useState } from 'react';
+import { SheetHost } from '../components/sheets/SheetHost';
+import { useDependencies } from '../context/DependenciesContext';
+import { useTheme } from '../context/ThemeContext';
+import { findRestorableDraft } from '../operations/draftOperations';
+import { KitDetailScreen } from '../screens/kits/KitDetailScreen';
+import { KitFormScreen } from '../screens/kits/KitFormScreen';
+import { StageFormScreen } from '../screens/stages/StageFormScreen';
+import { createDraftState } from './createDraftState';
+import { renderScreenBoundary } from './renderScreenBoundary';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactNode {
+  const dependencies = useDependencies();
+  const { colorScheme } = useTheme();
+  const [draft] = useState(() => findRestorableDraft(dependencies));
+
+  return (
+    <NavigationContainer
+      theme={colorScheme === 'dark' ? DarkTheme : DefaultTheme}
+      initialState={draft ? createDraftState(draft) : undefined}
+    >
+      <SheetHost>
+        {/* Forms are pushed like other screens: on iOS a native modal would cover the sheet. */}
+        <Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="KitDetail" component={KitDetailScreen} />
+          <Stack.Screen name="KitForm" component={KitFormScreen} />
+          <Stack.Screen name="StageForm" component={StageFormScreen} />
+        </Stack.Navigator>
+      </SheetHost>
+    </NavigationContainer>
+  );
+}

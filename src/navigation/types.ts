@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { KitFormValues } from '../domain/kitForm';
+import type { StageFormValues } from '../domain/stageForm';
+
+export type TabParamList = {
+  Kits: undefined;
+  Paints: undefined;
+  Gallery: undefined;
+  Stats: undefined;
+};
+
+/** A form creates a record if its id parameter is omitted. */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  KitDetail: { kitId: string };
+  KitForm: { kitId?: string; draftValues?: KitFormValues };
+  StageForm: { kitId: string; stageId?: string; recipeId?: string; draftValues?: StageFormValues };
+  PaintForm: { paintId?: string };
+  RecipeDetail: { recipeId: string };
+  RecipeForm: { recipeId?: string; initialItems?: { paintId: string; parts: number }[] };
+  ColorMatch: { substitutedPaintId?: string };
+  PhotoViewer: { kitId: string; photoId?: string };
+  ShareCard: { kitId: string };
+  Settings: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types useNavigation().
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenList } from '../../components/layout/ScreenList';
+import { KIT_STATUS_LABELS, type KitFilter, type KitWithCover } from '../../domain/kit';
+import { useKits } from '../../hooks/useKits';
+import { updateKitFilter } from '../../stores/kitFilterStore';
+import { spacing } from '../../theme/metrics';
+import { KIT_TILE_MARGIN, KitTile } from './KitTile';
+
+function renderKitTile({ item }: { item: KitWithCover }): ReactElement {
+  return <KitTile kit={item} />;
+}
+
+function NoMatchingKits({ filter }: { filter: KitFilter }): ReactNode {
+  const query = filter.query.trim();
+  const clearStatus = (): void => updateKitFilter({ status: null });
+
+  if (query === '') {
+    return (
+      <EmptyState
+        icon="funnel-outline"
+        title="No kits with this status"
+        message="Open a kit and tap its status to change it."
+      >
+        <Button label="Show all kits" variant="outlined" onPress={clearStatus} />
+      </EmptyState>
+    );
+  }
+  const scope = filter.status ? `under ${KIT_STATUS_LABELS[filter.status]}` : 'in your stash';
+  return (
+    <EmptyState
+      icon="search-outline"
+      title="No kits found"
+      message={`Nothing ${scope} matches “${query}”.`}
+    >
+      {filter.status ? (
+        <Button label="Search all kits" variant="outlined" onPress={clearStatus} />
+      ) : (
+        <Button
+          label="Clear search"
+          variant="outlined"
+          onPress={() => updateKitFilter({ query: '' })}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+export function KitGrid({ filter }: { filter: KitFilter }): ReactNode {
+  const { rows, loadNextPage } = useKits(filter);
+  if (rows.length === 0) {
+    return <NoMatchingKits filter={filter} />;
+  }
+  return (
+    <ScreenList
+      data={rows}
+      numColumns={2}
+      keyExtractor={(kit) => kit.id}
+      renderItem={renderKitTile}
+      onEndReached={loadNextPage}
+      scrollResetKey={filter}
+      contentContainerStyle={styles.grid}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: spacing.lg - KIT_TILE_MARGIN },
+});
