@@ -44,3 +44,16 @@ export function createSqlJsConnection(sqlJsDatabase: SqlJsDatabase): SqliteConne
     closeSync: () => sqlJsDatabase.run('PRAGMA foreign_keys = OFF'),
   };
 }
+
+/** Returns a connection on which every INSERT and UPDATE fails as it does on a full disk. */
+export function failDatabaseWrites(connection: SqliteConnection): SqliteConnection {
+  return {
+    ...connection,
+    prepareSync(source) {
+      if (/^(insert|update)/i.test(source)) {
+        throw new Error('database or disk is full');
+      }
+      return connection.prepareSync(source);
+    },
+  };
+}
