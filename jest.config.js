@@ -7,6 +7,8 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'reanimated-color-picker',
+  // Only the sheet's scroll handlers need to be worklets. Other modules break when transformed.
+  '@gorhom/bottom-sheet/lib/commonjs/(hooks/useScroll(Handler|Events)|utilities/noop)',
 ];
 
 const sharedOptions = {

@@ -22,7 +22,8 @@ export function createTemporaryFile(files: MemoryFileStorage, bytes: Uint8Array)
 
 /** One simulated phone: real SQLite, in-memory files, and a Jest mock for each system UI. */
 export async function createTestServices() {
-  const sqlJsDatabase = new (await sqlJsPromise).Database();
+  const { Database } = await sqlJsPromise;
+  const connection = createSqlJsConnection(new Database());
   const getCurrentTime = jest.fn(() => new Date(CURRENT_TIMESTAMP));
   const files = new MemoryFileStorage(getCurrentTime);
 
@@ -41,7 +42,7 @@ export async function createTestServices() {
       saveToDirectory: jest.fn(async () => true),
     },
     datePicker: { presentation: 'dialog', Component: TestDatePicker },
-    openSqliteConnection: jest.fn(async () => createSqlJsConnection(sqlJsDatabase)),
+    openSqliteConnection: jest.fn(async () => connection),
     encodeJpeg: jest.fn(async (sourceUri) => ({
       uri: createTemporaryFile(files, files.readUri(sourceUri)),
       width: 1600,

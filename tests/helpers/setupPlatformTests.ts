@@ -1,5 +1,3 @@
-import { configure } from '@testing-library/react-native';
-
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -9,4 +7,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({ asyncUtilTimeout: 15_000 });
+// The test renderer has no native view handles, which the bottom sheet reports on each opening.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") {
+    printWarning(message, ...details);
+  }
+};
