@@ -68,6 +68,23 @@ export interface Paint {
   updatedAt: Timestamp;
 }
 
+/** A null field matches every paint. */
+export interface PaintFilter {
+  query: string;
+  brand: string | null;
+  type: PaintType | null;
+  quantity: PaintQuantity | null;
+  isWishlistOnly: boolean;
+}
+
+export const EMPTY_PAINT_FILTER: PaintFilter = {
+  query: '',
+  brand: null,
+  type: null,
+  quantity: null,
+  isWishlistOnly: false,
+};
+
 /** Returns text such as "L-05 Cobalt Blue". */
 export function formatPaintTitle({ code, name }: Pick<Paint, 'code' | 'name'>): string {
   return [code, name].filter(Boolean).join(' ');

@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
+import { GalleryScreen } from '../screens/gallery/GalleryScreen';
 import { KitsScreen } from '../screens/kits/KitsScreen';
+import { PaintsScreen } from '../screens/paints/PaintsScreen';
+import { StatsScreen } from '../screens/stats/StatsScreen';
 import { brandColors } from '../theme/colors';
 import { spacing } from '../theme/metrics';
 import { typography } from '../theme/typography';
@@ -45,6 +48,9 @@ export function TabNavigator(): ReactNode {
       })}
     >
       <Tab.Screen name="Kits" component={KitsScreen} />
+      <Tab.Screen name="Paints" component={PaintsScreen} />
+      <Tab.Screen name="Gallery" component={GalleryScreen} />
+      <Tab.Screen name="Stats" component={StatsScreen} />
     </Tab.Navigator>
   );
 }

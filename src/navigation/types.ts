@@ -16,7 +16,15 @@ export type RootStackParamList = {
   KitDetail: { kitId: string };
   KitForm: { kitId?: string; draftValues?: KitFormValues };
   StageForm: { kitId: string; stageId?: string; recipeId?: string; draftValues?: StageFormValues };
-  PaintForm: { paintId?: string };
+  PaintForm: {
+    paintId?: string;
+    initialName?: string;
+    isWishlisted?: boolean;
+    shouldSelect?: boolean;
+  };
+  PaintPicker: undefined;
+  KitPicker: { recipeId: string };
+  CsvImport: { recordType: 'kits' | 'paints' };
   RecipeDetail: { recipeId: string };
   RecipeForm: { recipeId?: string; initialItems?: { paintId: string; parts: number }[] };
   ColorMatch: { substitutedPaintId?: string };

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { StackHeader } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+
+export function ColorMatchScreen(): ReactNode {
+  return <Screen header={<StackHeader title="ColorMatch" />} />;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { TabHeader } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+
+export function PaintsScreen(): ReactNode {
+  return <Screen header={<TabHeader title="Paints" />} />;
+}
