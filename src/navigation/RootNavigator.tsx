@@ -16,6 +16,7 @@ import { KitPickerScreen } from '../screens/recipes/KitPickerScreen';
 import { PaintPickerScreen } from '../screens/recipes/PaintPickerScreen';
 import { RecipeDetailScreen } from '../screens/recipes/RecipeDetailScreen';
 import { RecipeFormScreen } from '../screens/recipes/RecipeFormScreen';
+import { CurrencyFormScreen } from '../screens/settings/CurrencyFormScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StageFormScreen } from '../screens/stages/StageFormScreen';
 import { createDraftState } from './createDraftState';
@@ -51,6 +52,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
           <Stack.Screen name="ShareCard" component={ShareCardScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="CurrencyForm" component={CurrencyFormScreen} />
           <Stack.Screen name="CsvImport" component={CsvImportScreen} />
         </Stack.Navigator>
       </SheetHost>

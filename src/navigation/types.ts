@@ -31,6 +31,7 @@ export type RootStackParamList = {
   PhotoViewer: { kitId: string; photoId?: string };
   ShareCard: { kitId: string };
   Settings: undefined;
+  CurrencyForm: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
