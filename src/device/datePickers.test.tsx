@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
-import { runInThisContext } from 'node:vm';
+import { setTimeZone } from '../../tests/helpers/timeZone';
 import { DialogDatePicker } from './DialogDatePicker';
 import { InlineDatePicker } from './InlineDatePicker';
 
@@ -9,10 +9,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 }));
-
-// Date follows TZ in the host's process.env, of which a Jest test receives only a copy.
-const hostEnvironment = runInThisContext('process.env');
-const INITIAL_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 function createProps() {
   return {
@@ -34,10 +30,6 @@ function getDialogProps() {
 
 beforeEach(() => jest.clearAllMocks());
 
-afterEach(() => {
-  hostEnvironment.TZ = INITIAL_TIME_ZONE;
-});
-
 describe.each([
   { Picker: InlineDatePicker, getNativeProps: getCalendarProps },
   { Picker: DialogDatePicker, getNativeProps: getDialogProps },
@@ -46,7 +38,7 @@ describe.each([
     ['Asia/Tokyo', '2026-03-15T03:00:00.000Z'],
     ['Pacific/Honolulu', '2026-03-15T22:00:00.000Z'],
   ])('starts at local noon in %s', (timeZone, expectedTimestamp) => {
-    hostEnvironment.TZ = timeZone;
+    setTimeZone(timeZone);
 
     render(<Picker {...createProps()} value="2026-03-15" />);
 
@@ -57,7 +49,7 @@ describe.each([
     ['Asia/Tokyo', '2026-12-31T15:30:00Z', '2027-01-01'],
     ['Pacific/Honolulu', '2027-01-01T09:30:00Z', '2026-12-31'],
   ])('selects the local day in %s', (timeZone, timestamp, expectedDate) => {
-    hostEnvironment.TZ = timeZone;
+    setTimeZone(timeZone);
     const props = createProps();
     render(<Picker {...props} />);
 
