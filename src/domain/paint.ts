@@ -1,4 +1,5 @@
 import type { Timestamp } from './dates';
+import { formatCount } from './textFormat';
 
 export const PAINT_TYPES = ['lacquer', 'water', 'enamel', 'other'] as const;
 export type PaintType = (typeof PAINT_TYPES)[number];
@@ -68,6 +69,14 @@ export interface Paint {
   updatedAt: Timestamp;
 }
 
+/** The fields that a purchase or a quantity change writes, and that Undo restores. */
+export type PaintStock = Pick<Paint, 'quantity' | 'wishlist' | 'ownedCount' | 'updatedAt'>;
+
+export interface PaintUsage {
+  recipeCount: number;
+  stageCount: number;
+}
+
 /** A null field matches every paint. */
 export interface PaintFilter {
   query: string;
@@ -92,4 +101,22 @@ export function formatPaintTitle({ code, name }: Pick<Paint, 'code' | 'name'>): 
 
 export function formatBrand(brand: string): string {
   return brand || 'No brand';
+}
+
+/** Steps down from full to empty, and then returns to full. */
+export function getNextQuantity(quantity: PaintQuantity): PaintQuantity {
+  return PAINT_QUANTITIES[PAINT_QUANTITIES.indexOf(quantity) + 1] ?? 'full';
+}
+
+/** Returns the message of the delete confirmation. */
+export function describePaintDeletion({ recipeCount, stageCount }: PaintUsage): string {
+  const usageText = [
+    recipeCount > 0 && formatCount(recipeCount, 'recipe'),
+    stageCount > 0 && formatCount(stageCount, 'stage'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+  return usageText
+    ? `It is used in ${usageText}, which will show “deleted paint” in its place. This cannot be undone.`
+    : 'No recipe or stage uses it. This cannot be undone.';
 }
