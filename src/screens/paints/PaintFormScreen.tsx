@@ -1,7 +1,112 @@
 import type { ReactNode } from 'react';
-import { StackHeader } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
+import { Card, RowCard } from '../../components/Card';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { PaintRow } from '../../components/PaintRow';
+import { describePaintDeletion, formatPaintTitle, type Paint } from '../../domain/paint';
+import { createPaintFormValues, paintFormSchema, toPaintFormValues } from '../../domain/paintForm';
+import { useOperation } from '../../hooks/useOperation';
+import { usePaint, usePaintUsage } from '../../hooks/usePaints';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { RootScreenProps } from '../../navigation/types';
+import { deletePaint } from '../../operations/paintOperations';
+import { selectPaint } from '../../stores/paintSelectionStore';
+import { showSuccess } from '../../stores/snackbarStore';
+import { PaintColorCard } from './PaintColorCard';
+import { PaintIdentityCard } from './PaintIdentityCard';
+import { PaintStockCard } from './PaintStockCard';
+import { useSavePaint } from './useSavePaint';
 
-export function PaintFormScreen(): ReactNode {
-  return <Screen header={<StackHeader title="PaintForm" />} />;
+function PaintForm({ navigation, route }: RootScreenProps<'PaintForm'>): ReactNode {
+  const { paintId, initialName = '', isWishlisted = false, shouldSelect = false } = route.params;
+  const editedPaint = usePaint(paintId);
+  const usage = usePaintUsage(paintId);
+  const savePaint = useSavePaint(paintId, handleOpenDuplicate);
+  const runDeletePaint = useOperation(deletePaint);
+
+  const savedValues = editedPaint
+    ? toPaintFormValues(editedPaint)
+    : { ...createPaintFormValues(isWishlisted), name: initialName };
+  const form = useSchemaForm(paintFormSchema, savedValues);
+
+  /** The duplicate replaces a new paint. It opens above an edited paint, which keeps its changes. */
+  function handleOpenDuplicate(duplicatePaint: Paint): void {
+    if (paintId) {
+      navigation.push('PaintForm', { paintId: duplicatePaint.id });
+      return;
+    }
+    if (shouldSelect) {
+      selectPaint(duplicatePaint.id);
+    }
+    navigation.replaceParams({ paintId: duplicatePaint.id });
+  }
+
+  function reportSavedPaint(paint: Paint): void {
+    if (shouldSelect) {
+      selectPaint(paint.id);
+    }
+    showSuccess(`${formatPaintTitle(paint)} saved`);
+  }
+
+  function handleSaved(paint: Paint): void {
+    reportSavedPaint(paint);
+    navigation.goBack();
+  }
+
+  function handleAddAnother(paint: Paint): void {
+    reportSavedPaint(paint);
+    form.reset({ ...createPaintFormValues(isWishlisted), brand: paint.brand, type: paint.type });
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={paintId ? 'Edit paint' : 'New paint'}
+      subtitle={editedPaint ? formatPaintTitle(editedPaint) : undefined}
+      saveLabel="Save paint"
+      onSave={savePaint}
+      onSaved={handleSaved}
+      onAddAnother={paintId ? undefined : handleAddAnother}
+      deleteAction={
+        paintId && usage
+          ? {
+              label: 'Delete paint',
+              title: 'Delete this paint?',
+              message: describePaintDeletion(usage),
+              onDelete: () => runDeletePaint(paintId),
+            }
+          : undefined
+      }
+    >
+      {editedPaint && (
+        <RowCard>
+          <PaintRow
+            paint={editedPaint}
+            aria-label="Find a substitute"
+            title="Find a substitute"
+            subtitle="Close colours and mixes you own"
+            hasChevron
+            onPress={() => navigation.push('ColorMatch', { substitutedPaintId: editedPaint.id })}
+          />
+        </RowCard>
+      )}
+      <PaintIdentityCard form={form} editedPaintId={paintId} />
+      <PaintColorCard control={form.control} />
+      <PaintStockCard control={form.control} isNewPaint={!paintId} />
+      <Card>
+        <TextField
+          control={form.control}
+          name="notes"
+          label="Notes"
+          placeholder="How it sprays, where it is stored…"
+          multiline
+        />
+      </Card>
+    </FormScreen>
+  );
+}
+
+/** The key mounts a new form when `paintId` changes, without the question about discarding. */
+export function PaintFormScreen(props: RootScreenProps<'PaintForm'>): ReactNode {
+  return <PaintForm key={props.route.params.paintId} {...props} />;
 }

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { EMPTY_PAINT_FILTER, type PaintFilter } from '../../domain/paint';
+import { updatePaintFilter } from '../../stores/paintFilterStore';
+
+export function NoMatchingPaints({ filter }: { filter: PaintFilter }): ReactNode {
+  const { brand, type, quantity, isWishlistOnly } = filter;
+  const query = filter.query.trim();
+  const hasActiveFilter = brand !== null || type !== null || quantity !== null || isWishlistOnly;
+
+  if (hasActiveFilter) {
+    return (
+      <EmptyState
+        icon="funnel-outline"
+        title="No paints found"
+        message={
+          query
+            ? `Nothing matches “${query}” with these filters.`
+            : 'Nothing in your cabinet matches these filters.'
+        }
+      >
+        <Button
+          label="Clear filters"
+          variant="outlined"
+          onPress={() => updatePaintFilter({ ...EMPTY_PAINT_FILTER, query })}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="search-outline"
+      title="No paints found"
+      message={`Nothing in your cabinet matches “${query}”.`}
+    >
+      <Button
+        label="Clear search"
+        variant="outlined"
+        onPress={() => updatePaintFilter({ query: '' })}
+      />
+    </EmptyState>
+  );
+}

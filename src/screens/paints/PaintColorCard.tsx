@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { Card } from '../../components/Card';
+import { ColorPicker } from '../../components/ColorPicker';
+import { ChipField } from '../../components/forms/ChipField';
+import { LabeledField } from '../../components/forms/FieldLayout';
+import { useField } from '../../components/forms/useField';
+import { createOptions } from '../../components/sheets/chooseOption';
+import { PAINT_FINISH_LABELS, PAINT_FINISHES } from '../../domain/paint';
+import type { PaintFormValues, PaintInput } from '../../domain/paintForm';
+
+const FINISH_OPTIONS = createOptions(PAINT_FINISHES, PAINT_FINISH_LABELS);
+
+interface PaintColorCardProps {
+  control: Control<PaintFormValues, unknown, PaintInput>;
+}
+
+export function PaintColorCard({ control }: PaintColorCardProps): ReactNode {
+  const swatchField = useField<PaintFormValues, string>({ control, name: 'swatchHex' });
+  const finish = useWatch({ control, name: 'finish' });
+  return (
+    <Card>
+      <LabeledField label="Swatch colour">
+        <ColorPicker
+          hexText={swatchField.value}
+          error={swatchField.error}
+          finish={finish}
+          onChange={swatchField.setValue}
+        />
+      </LabeledField>
+      <ChipField control={control} name="finish" label="Finish" options={FINISH_OPTIONS} />
+    </Card>
+  );
+}
