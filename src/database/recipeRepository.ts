@@ -1,8 +1,9 @@
 import { count, eq, inArray } from 'drizzle-orm';
-import type { Recipe, RecipeDetails } from '../domain/recipe';
+import type { Recipe, RecipeDetails, RecipeItem } from '../domain/recipe';
 import type { Database } from './database';
+import { deriveRecipeKeys } from './derivedColumns';
 import { paintColumns, recipeColumns } from './entityColumns';
-import { createSearchCondition, getRowId, type Page } from './queryHelpers';
+import { createSearchCondition, getRowId, insertRows, type Page } from './queryHelpers';
 import { paints, recipeItems, recipes } from './schema';
 
 function loadRecipeDetails(database: Database, rows: Recipe[]): RecipeDetails[] {
@@ -34,6 +35,30 @@ export function listRecipes(database: Database, query: string, page: Page): Reci
   return loadRecipeDetails(database, rows);
 }
 
+export function getRecipe(database: Database, recipeId: string): RecipeDetails | null {
+  const rows = database.select(recipeColumns).from(recipes).where(eq(recipes.id, recipeId)).all();
+  return loadRecipeDetails(database, rows)[0] ?? null;
+}
+
 export function countRecipes(database: Database): number {
   return database.select({ recipeCount: count() }).from(recipes).get()?.recipeCount ?? 0;
+}
+
+export function upsertRecipe(database: Database, recipe: Recipe): void {
+  const { id, ...columns } = { ...recipe, ...deriveRecipeKeys(recipe) };
+  database
+    .insert(recipes)
+    .values({ id, ...columns })
+    .onConflictDoUpdate({ target: recipes.id, set: columns })
+    .run();
+}
+
+export function replaceRecipeItems(database: Database, recipeId: string, rows: RecipeItem[]): void {
+  database.delete(recipeItems).where(eq(recipeItems.recipeId, recipeId)).run();
+  insertRows(database, recipeItems, rows);
+}
+
+/** Cascades to recipe items. Stages lose the link and keep their own paints. */
+export function deleteRecipeRow(database: Database, recipeId: string): void {
+  database.delete(recipes).where(eq(recipes.id, recipeId)).run();
 }

@@ -25,6 +25,10 @@ export function excludeThinners<Item extends Pick<Portion, 'role'>>(items: Item[
   return items.filter((item) => !isThinner(item));
 }
 
+export function hasParts<Item extends Portion>(item: Item): item is Item & { parts: number } {
+  return item.parts !== null;
+}
+
 export function sumParts(portions: Portion[]): number {
   return sumNumbers(portions.map(({ parts }) => parts ?? 0));
 }

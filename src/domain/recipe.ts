@@ -1,7 +1,16 @@
 import { mixColors } from './colorMixing';
 import type { Timestamp } from './dates';
-import { excludeThinners, type Ingredient } from './mix';
-import type { PaintRole } from './paint';
+import {
+  excludeThinners,
+  formatParts,
+  type Ingredient,
+  isThinner,
+  type Mix,
+  sumParts,
+} from './mix';
+import { PAINT_ROLE_LABELS, type PaintRole } from './paint';
+import { normalizeRatio, roundDecimals, sumNumbers } from './ratio';
+import { joinDetails } from './textFormat';
 
 export interface Recipe {
   id: string;
@@ -27,9 +36,9 @@ export interface RecipeIngredient extends Ingredient {
   parts: number;
 }
 
-export interface RecipeDetails extends Recipe {
-  ingredients: RecipeIngredient[];
-}
+export type RecipeMix = Mix<RecipeIngredient>;
+
+export type RecipeDetails = Recipe & RecipeMix;
 
 /** Returns the color of the mixed paints, or null if there is none or one of them is deleted. */
 export function estimateRecipeColor(ingredients: RecipeIngredient[]): string | null {
@@ -39,4 +48,36 @@ export function estimateRecipeColor(ingredients: RecipeIngredient[]): string | n
   );
   const isComplete = knownColors.length > 0 && knownColors.length === paintIngredients.length;
   return isComplete ? mixColors(knownColors) : null;
+}
+
+function formatShare(fraction: number): string {
+  const percent = roundDecimals(fraction * 100, 1);
+  return percent === 0 ? '<0.1%' : `${percent}%`;
+}
+
+export function describeThinnerPercent(percent: number): string {
+  return `${roundDecimals(percent, 2)}% of the paint`;
+}
+
+/** Returns text such as "Base · 3 parts · 75%", with the parts scaled like the recipe's ratio. */
+export function describeIngredient(
+  ingredient: RecipeIngredient,
+  { ingredients }: RecipeMix,
+): string {
+  const roleLabel = PAINT_ROLE_LABELS[ingredient.role];
+  const paintIngredients = excludeThinners(ingredients);
+  if (paintIngredients.length === 0) {
+    return roleLabel;
+  }
+  const fraction = ingredient.parts / sumParts(paintIngredients);
+  if (isThinner(ingredient)) {
+    return joinDetails([roleLabel, describeThinnerPercent(fraction * 100)]);
+  }
+  const ratioTotal = sumNumbers(normalizeRatio(paintIngredients.map(({ parts }) => parts)));
+  const partsText = formatParts(fraction * ratioTotal);
+  return joinDetails([
+    roleLabel,
+    paintIngredients.length > 1 && `${partsText} ${partsText === '1' ? 'part' : 'parts'}`,
+    formatShare(fraction),
+  ]);
 }

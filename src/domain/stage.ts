@@ -1,5 +1,7 @@
 import type { CalendarDate, Timestamp } from './dates';
+import type { Ingredient } from './mix';
 import type { PaintRole } from './paint';
+import type { Photo } from './photo';
 
 export const STAGE_TYPES = [
   'assembly',
@@ -46,4 +48,10 @@ export interface StagePaint {
   parts: number | null;
   role: PaintRole;
   sortIndex: number;
+}
+
+export interface StageDetails extends Stage {
+  photos: Photo[];
+  ingredients: Ingredient[];
+  recipeName: string | null;
 }

@@ -1,10 +1,19 @@
 import { deleteDraft } from '../database/draftRepository';
 import { deleteOwnerPhotos } from '../database/photoRepository';
-import { countStages, deleteStageRow, getStage, upsertStage } from '../database/stageRepository';
+import { getRecipe } from '../database/recipeRepository';
+import {
+  countStages,
+  deleteStageRow,
+  getStage,
+  replaceStagePaints,
+  upsertStage,
+} from '../database/stageRepository';
 import { runTransaction } from '../database/transaction';
+import type { Stage } from '../domain/stage';
 import type { StageInput } from '../domain/stageForm';
 import type { OperationContext } from './operationContext';
 import { deleteUnreferencedPhotoFiles, replacePhotoRows } from './photoOperations';
+import { createIngredientRows, writeRecipeRows } from './recipeOperations';
 
 export interface StageTarget {
   kitId: string;
@@ -16,6 +25,7 @@ export interface SavedStage {
   isFirstStage: boolean;
 }
 
+/** Saves a stage with its paints, its photos and its new recipe, if any, in one transaction. */
 export function saveStage(
   context: OperationContext,
   input: StageInput,
@@ -24,18 +34,34 @@ export function saveStage(
   const { database, services } = context;
   const savedStage = getStage(database, stageId);
   const isFirstStage = countStages(database, kitId) === 0;
+  const { type, date, note, mix, recipeId, newRecipeName } = input;
+  // The recipe can be deleted while the form is open.
+  const linkedRecipe = recipeId === null ? null : getRecipe(database, recipeId);
+  const stage: Stage = {
+    id: stageId,
+    kitId,
+    type,
+    date,
+    note,
+    recipeId: linkedRecipe?.id ?? null,
+    thinnerPercent: mix.thinnerPercent,
+    createdAt: savedStage?.createdAt ?? services.getCurrentTime().toISOString(),
+  };
+  const stagePaints = createIngredientRows(context, mix).map((row) => ({ ...row, stageId }));
 
   const { previousPhotos } = runTransaction(database, () => {
-    upsertStage(database, {
-      id: stageId,
-      kitId,
-      type: input.type,
-      date: input.date,
-      note: input.note,
-      recipeId: savedStage?.recipeId ?? null,
-      thinnerPercent: savedStage?.thinnerPercent ?? null,
-      createdAt: savedStage?.createdAt ?? services.getCurrentTime().toISOString(),
-    });
+    upsertStage(database, stage);
+    replaceStagePaints(database, stageId, stagePaints);
+    if (newRecipeName !== null) {
+      // The stage and the recipe reference each other, so the stage is linked once both exist.
+      const newRecipeId = services.generateId();
+      writeRecipeRows(
+        context,
+        { name: newRecipeName, mix, note: '' },
+        { recipeId: newRecipeId, sourceStageId: stageId },
+      );
+      upsertStage(database, { ...stage, recipeId: newRecipeId });
+    }
     deleteDraft(database);
     return replacePhotoRows(context, { ownerType: 'stage', ownerId: stageId }, input.photos);
   });

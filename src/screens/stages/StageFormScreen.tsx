@@ -9,34 +9,34 @@ import { requestConfirmation } from '../../components/sheets/showDialog';
 import { useServices } from '../../context/DependenciesContext';
 import { toCalendarDate } from '../../domain/dates';
 import { MAX_STAGE_PHOTO_COUNT, STAGE_TYPE_LABELS, STAGE_TYPES } from '../../domain/stage';
-import { stageFormSchema, type StageFormValues } from '../../domain/stageForm';
+import { createStageFormValues, stageFormSchema, toStageFormValues } from '../../domain/stageForm';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useFormPhotos } from '../../hooks/useFormPhotos';
 import { useChangeKitStatus, useKit } from '../../hooks/useKits';
 import { useOperation } from '../../hooks/useOperation';
+import { useRecipe } from '../../hooks/useRecipes';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useStage } from '../../hooks/useStages';
 import type { RootScreenProps } from '../../navigation/types';
 import { deleteStage, type SavedStage, saveStage } from '../../operations/stageOperations';
+import { StagePaintsCard } from './StagePaintsCard';
 import { StagePhotosCard } from './StagePhotosCard';
 
 const STAGE_TYPE_OPTIONS = createOptions(STAGE_TYPES, STAGE_TYPE_LABELS);
 
 export function StageFormScreen({ navigation, route }: RootScreenProps<'StageForm'>): ReactNode {
-  const { kitId, stageId, draftValues } = route.params;
+  const { kitId, stageId, recipeId, draftValues } = route.params;
   const { getCurrentTime } = useServices();
   const kit = useKit(kitId);
   const stage = useStage(stageId);
+  const recipe = useRecipe(recipeId);
   const runSaveStage = useOperation(saveStage);
   const runDeleteStage = useOperation(deleteStage);
   const changeKitStatus = useChangeKitStatus();
 
-  const savedValues: StageFormValues = {
-    type: stage?.type ?? 'assembly',
-    date: stage?.date ?? toCalendarDate(getCurrentTime()),
-    note: stage?.note ?? '',
-    photos: stage?.photos ?? [],
-  };
+  const savedValues = stage
+    ? toStageFormValues(stage)
+    : createStageFormValues(toCalendarDate(getCurrentTime()), recipe);
   const form = useSchemaForm(stageFormSchema, savedValues, draftValues);
   const { control } = form;
   const draft = useFormDraft(() => ({ form: 'stage', kitId, stageId, values: form.getValues() }));
@@ -48,8 +48,18 @@ export function StageFormScreen({ navigation, route }: RootScreenProps<'StageFor
     isRestored: draftValues !== undefined,
   });
 
+  function openKitDetail(): void {
+    const { routes } = navigation.getState();
+    if (routes[routes.length - 2]?.name === 'KitDetail') {
+      navigation.goBack();
+    } else {
+      // Opened from a recipe. A KitDetail lower in the stack can belong to another kit.
+      navigation.replace('KitDetail', { kitId });
+    }
+  }
+
   async function handleSaved({ isFirstStage }: SavedStage): Promise<void> {
-    navigation.popTo('KitDetail', { kitId });
+    openKitDetail();
     if (!isFirstStage || kit?.status !== 'unopened') {
       return;
     }
@@ -93,6 +103,7 @@ export function StageFormScreen({ navigation, route }: RootScreenProps<'StageFor
         options={STAGE_TYPE_OPTIONS}
       />
       <StagePhotosCard formPhotos={formPhotos} />
+      <StagePaintsCard control={control} onOpenPicker={draft.persist} />
       <Card>
         <DateField control={control} name="date" label="Date" />
         <TextField

@@ -7,11 +7,11 @@ import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { PhotoImage } from '../../components/PhotoImage';
 import { useTheme } from '../../context/ThemeContext';
-import type { StageDetails } from '../../database/stageRepository';
 import { formatDate } from '../../domain/dates';
-import { STAGE_TYPE_LABELS, type StageType } from '../../domain/stage';
+import { STAGE_TYPE_LABELS, type StageDetails, type StageType } from '../../domain/stage';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import { PhotoGrid } from './PhotoGrid';
+import { TimelinePaints } from './TimelinePaints';
 
 const STAGE_TYPE_ICONS: Record<StageType, IconName> = {
   assembly: 'construct',
@@ -77,6 +77,7 @@ export function TimelineEntry({ stage, isLast }: TimelineEntryProps): ReactNode 
             ))}
           </PhotoGrid>
         )}
+        <TimelinePaints stage={stage} />
       </Card>
     </View>
   );

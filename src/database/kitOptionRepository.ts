@@ -1,0 +1,26 @@
+import { and, count, desc, eq, ne } from 'drizzle-orm';
+import type { KitWithCover } from '../domain/kit';
+import type { Database } from './database';
+import { selectKits } from './kitRepository';
+import { createSearchCondition, getRowId, type Page } from './queryHelpers';
+import { kits } from './schema';
+
+/**
+ * Returns the kits in progress and then the others, each newest first. The groups are read
+ * separately, because no index covers the combined order.
+ */
+export function listKitOptions(database: Database, query: string, page: Page): KitWithCover[] {
+  const searchCondition = createSearchCondition(kits.searchKey, query);
+  const activeCondition = and(eq(kits.status, 'in_progress'), searchCondition);
+  const sortExpressions = [desc(kits.createdAt), desc(getRowId(kits))];
+
+  const activeKits = selectKits(database, { condition: activeCondition, sortExpressions, page });
+  const activeCount =
+    database.select({ value: count() }).from(kits).where(activeCondition).get()?.value ?? 0;
+  const otherKits = selectKits(database, {
+    condition: and(ne(kits.status, 'in_progress'), searchCondition),
+    sortExpressions,
+    page: { limit: page.limit - activeKits.length, offset: Math.max(page.offset - activeCount, 0) },
+  });
+  return [...activeKits, ...otherKits];
+}
