@@ -5,6 +5,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { startLaunchCleanup } from './src/backup/launchCleanup';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ErrorScreen } from './src/components/ErrorScreen';
 import { ICON_FONT_ASSETS } from './src/components/Icon';
@@ -29,6 +30,7 @@ function ThemedNavigator(): ReactNode {
 
 function ConnectedApp({ dependencies }: { dependencies: OperationContext }): ReactNode {
   const [queryClient] = useState(createQueryClient);
+  useEffect(() => startLaunchCleanup(dependencies), [dependencies]);
   return (
     <DependenciesContext value={dependencies}>
       <QueryClientProvider client={queryClient}>

@@ -1,9 +1,13 @@
+import { count, desc, inArray } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Collection } from '../domain/collection';
 import type { Database } from './database';
 import { deriveKitKeys, derivePaintKeys, deriveRecipeKeys } from './derivedColumns';
 import { kitColumns, paintColumns, recipeColumns } from './entityColumns';
 import { getRowId, insertRows } from './queryHelpers';
 import { kits, paints, photos, recipeItems, recipes, stagePaints, stages } from './schema';
+
+export type CollectionCounts = Record<'kits' | 'stages' | 'paints' | 'recipes' | 'photos', number>;
 
 /** Bulk-inserts records. The caller must hold a transaction, whose commit checks the references. */
 export function insertCollection(database: Database, collection: Partial<Collection>): void {
@@ -23,6 +27,14 @@ export function insertCollection(database: Database, collection: Partial<Collect
   insertRows(database, recipeItems, collection.recipeItems ?? []);
   insertRows(database, stages, collection.stages ?? []);
   insertRows(database, stagePaints, collection.stagePaints ?? []);
+}
+
+/** Deletes every record. The caller must hold a transaction. */
+export function deleteCollection(database: Database): void {
+  // Children go first, which leaves the foreign key actions few rows to visit.
+  for (const table of [stagePaints, recipeItems, stages, recipes, paints, kits, photos]) {
+    database.delete(table).run();
+  }
 }
 
 /** Reads every record in insertion order. Child rows are ordered by parent and `sortIndex`. */
@@ -48,4 +60,37 @@ export function readCollection(database: Database): Collection {
       .orderBy(recipeItems.recipeId, recipeItems.sortIndex)
       .all(),
   };
+}
+
+export function countCollection(database: Database): CollectionCounts {
+  const countRows = (table: SQLiteTable): number =>
+    database.select({ rowCount: count() }).from(table).get()?.rowCount ?? 0;
+  return {
+    kits: countRows(kits),
+    stages: countRows(stages),
+    paints: countRows(paints),
+    recipes: countRows(recipes),
+    photos: countRows(photos),
+  };
+}
+
+export function listLatestFileUris(database: Database, limit: number): string[] {
+  return database
+    .select({ fileUri: photos.fileUri })
+    .from(photos)
+    .orderBy(desc(getRowId(photos)))
+    .limit(limit)
+    .all()
+    .map((row) => row.fileUri);
+}
+
+/** Returns those of `fileUris` that no photo row references. Each one is a bound parameter. */
+export function findUnreferencedFileUris(database: Database, fileUris: string[]): string[] {
+  const rows = database
+    .select({ fileUri: photos.fileUri })
+    .from(photos)
+    .where(inArray(photos.fileUri, fileUris))
+    .all();
+  const referencedFileUris = new Set(rows.map((row) => row.fileUri));
+  return fileUris.filter((fileUri) => !referencedFileUris.has(fileUri));
 }

@@ -24,5 +24,9 @@ export async function readPickedDocument<Result>(
     return await readFile(file, sizeBytes);
   } finally {
     files.deleteFile(file);
+    // A failed move leaves the picker's copy, which can exceed 1 GB.
+    if (pickedDocument.isTemporaryCopy) {
+      files.deleteTemporaryFile(pickedDocument.uri);
+    }
   }
 }

@@ -4,6 +4,9 @@ const MARKER_LENGTH = 2;
 const START_OF_IMAGE_MARKER = [0xff, 0xd8];
 const END_OF_IMAGE_MARKER = [0xff, 0xd9];
 
+/** Some cameras append metadata after the end marker. This much base64 holds 12 KB of it. */
+const TRAILER_BASE64_LENGTH = 16_000;
+
 function isMarker(bytes: Uint8Array, marker: number[]): boolean {
   return marker.every((byte, index) => bytes[index] === byte);
 }
@@ -23,4 +26,14 @@ export function isCompleteJpeg(files: FileStorage, file: StoredFile): boolean {
   } finally {
     reader.close();
   }
+}
+
+/** Decodes only the two ends of `base64`, which must be padded and have no whitespace. */
+export function isJpegBase64(base64: string): boolean {
+  const firstBytes = atob(base64.slice(0, 4));
+  const lastBytes = atob(base64.slice(-TRAILER_BASE64_LENGTH));
+  return (
+    firstBytes.startsWith(String.fromCharCode(...START_OF_IMAGE_MARKER)) &&
+    lastBytes.includes(String.fromCharCode(...END_OF_IMAGE_MARKER))
+  );
 }
