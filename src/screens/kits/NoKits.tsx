@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { RestoreBackupButton } from '../backup/RestoreBackupButton';
 
 export function NoKits({ onAddKit }: { onAddKit: () => void }): ReactNode {
   return (
@@ -9,6 +10,7 @@ export function NoKits({ onAddKit }: { onAddKit: () => void }): ReactNode {
       message="Log each kit as you buy it, and you will never buy the same box twice."
     >
       <Button label="Add kit" icon="add" onPress={onAddKit} />
+      <RestoreBackupButton />
     </EmptyState>
   );
 }
