@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useServices } from '../context/DependenciesContext';
@@ -6,37 +6,61 @@ import { useTheme } from '../context/ThemeContext';
 import { locatePhotoFile } from '../photos/photoFiles';
 import { SprueDrawing } from './SprueDrawing';
 
-interface PhotoImageProps {
+type ResizingProps = Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'enforceEarlyResizing'>;
+
+interface PhotoImageProps extends ResizingProps {
   /** Null shows the placeholder, as does a file that is missing or cannot be decoded. */
   fileUri: string | null;
-  contentFit?: ImageContentFit;
+  /** Replaces the default sprue drawing. */
+  placeholder?: ReactNode;
+  /** Called when the file is displayed or has failed to load. */
+  onLoadEnd?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function PhotoImage({ fileUri, contentFit = 'cover', style }: PhotoImageProps): ReactNode {
+function SpruePlaceholder(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View testID="photo-placeholder" style={styles.placeholder}>
+      <SprueDrawing color={colors.onSurfaceSubtle} />
+    </View>
+  );
+}
+
+export function PhotoImage({
+  fileUri,
+  placeholder = <SpruePlaceholder />,
+  onLoadEnd,
+  style,
+  ...resizingProps
+}: PhotoImageProps): ReactNode {
   const { files } = useServices();
   const { colors } = useTheme();
   // Holds the URI rather than a flag, because lists recycle this component for other photos.
   const [failedFileUri, setFailedFileUri] = useState<string | null>(null);
   const hasImage = fileUri !== null && fileUri !== failedFileUri;
 
+  function handleError(): void {
+    setFailedFileUri(fileUri);
+    onLoadEnd?.();
+  }
+
   return (
     <View style={[styles.frame, { backgroundColor: colors.outline }, style]}>
       {hasImage ? (
         <Image
+          {...resizingProps}
           testID="photo-image"
           source={{ uri: files.getUri(locatePhotoFile(fileUri)) }}
           recyclingKey={fileUri}
           cachePolicy="memory"
-          contentFit={contentFit}
           accessibilityLabel=""
-          onError={() => setFailedFileUri(fileUri)}
+          onDisplay={onLoadEnd}
+          onError={handleError}
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <View testID="photo-placeholder" style={styles.placeholder}>
-          <SprueDrawing color={colors.onSurfaceSubtle} />
-        </View>
+        placeholder
       )}
     </View>
   );

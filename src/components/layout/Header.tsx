@@ -13,6 +13,8 @@ import { LogoMark } from '../LogoMark';
 interface HeaderProps {
   title: string;
   subtitle?: string;
+  /** Omits the bar's own background. The screen behind it must be dark. */
+  isTransparent?: boolean;
   /** `HeaderButton` elements. */
   children?: ReactNode;
 }
@@ -25,6 +27,7 @@ interface HeaderBarProps extends HeaderProps {
 function HeaderBar({
   title,
   subtitle,
+  isTransparent = false,
   leading,
   titleVariant,
   children,
@@ -32,7 +35,7 @@ function HeaderBar({
   const insets = useSafeAreaInsets();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
   return (
-    <View style={[styles.bar, { paddingTop: insets.top }]}>
+    <View style={[!isTransparent && styles.bar, { paddingTop: insets.top }]}>
       <View style={styles.row}>
         {leading}
         <View style={styles.titles}>
