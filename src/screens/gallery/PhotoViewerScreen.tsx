@@ -1,7 +1,32 @@
-import type { ReactNode } from 'react';
-import { StackHeader } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { ThemeProvider } from '../../context/ThemeContext';
+import { useKit } from '../../hooks/useKits';
+import type { RootScreenProps } from '../../navigation/types';
+import { PhotoViewer } from './PhotoViewer';
 
-export function PhotoViewerScreen(): ReactNode {
-  return <Screen header={<StackHeader title="PhotoViewer" />} />;
+export function PhotoViewerScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PhotoViewer'>): ReactNode {
+  const { kitId, photoId } = route.params;
+  const kit = useKit(kitId);
+
+  useLayoutEffect(() => {
+    // From iOS 26, a right swipe anywhere goes back by default, which conflicts with paging.
+    navigation.setOptions({ fullScreenGestureEnabled: false });
+  }, [navigation]);
+
+  function handleOpenKit(): void {
+    // popTo removes the viewer from the stack, so its kit and photos cannot be deleted under it.
+    navigation.popTo('KitDetail', { kitId });
+  }
+
+  if (!kit) {
+    throw new Error(`No kit has kitId ${kitId}`);
+  }
+  return (
+    <ThemeProvider themeMode="dark">
+      <PhotoViewer kit={kit} initialPhotoId={photoId} onOpenKit={handleOpenKit} />
+    </ThemeProvider>
+  );
 }
