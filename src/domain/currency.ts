@@ -44,16 +44,25 @@ function normalizeCurrencyLabel(label: string): string {
   return label.normalize('NFKC').toLowerCase().replace(/[\s.]/g, '');
 }
 
+const CURRENCY_CODES_BY_LABEL = new Map<string, string[]>();
+for (const [code, aliases] of Object.entries(CURRENCY_ALIASES)) {
+  for (const label of [code.toLowerCase(), ...aliases]) {
+    CURRENCY_CODES_BY_LABEL.set(label, [...(CURRENCY_CODES_BY_LABEL.get(label) ?? []), code]);
+  }
+}
+
 /** Returns every ISO code that `label` can denote: "¥" gives CNY and JPY. */
 function findCurrencyCodes(label: string): string[] {
-  const normalizedLabel = normalizeCurrencyLabel(label);
-  return Object.entries(CURRENCY_ALIASES)
-    .filter(([code, aliases]) => [code.toLowerCase(), ...aliases].includes(normalizedLabel))
-    .map(([code]) => code);
+  return CURRENCY_CODES_BY_LABEL.get(normalizeCurrencyLabel(label)) ?? [];
+}
+
+/** Unlike `isCurrencyLabel`, rejects three capitals that are not a listed code, such as "HEX". */
+export function isKnownCurrency(label: string): boolean {
+  return findCurrencyCodes(label).length > 0;
 }
 
 export function isCurrencyLabel(label: string): boolean {
-  return CURRENCY_SHAPE_PATTERN.test(label) || findCurrencyCodes(label).length > 0;
+  return CURRENCY_SHAPE_PATTERN.test(label) || isKnownCurrency(label);
 }
 
 /** Returns whether two symbols, codes or names can denote one currency, such as "USD" and "$". */
