@@ -39,7 +39,11 @@ test('first paint', async ({ page }) => {
   await openColorMatch(page);
   await captureScreenshots(page, 'color-match-empty');
   await pressButton(page, 'Add paint');
-  await fillField(page, 'Colour name', 'Naval Arsenal Grey 横須賀海軍工廠標準色 Late War Weathered Deck Shade');
+  await fillField(
+    page,
+    'Colour name',
+    'Naval Arsenal Grey 横須賀海軍工廠標準色 Late War Weathered Deck Shade',
+  );
   await pressButton(page, 'Save paint');
   await scrollToEnd(page);
   await captureScreenshots(page, 'color-match-long-name');

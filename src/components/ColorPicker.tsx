@@ -17,6 +17,7 @@ import ReanimatedColorPicker, {
 } from 'reanimated-color-picker';
 import { parseHexColor } from '../domain/hexColor';
 import type { PaintFinish } from '../domain/paint';
+import { lightColors } from '../theme/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/metrics';
 import { LabeledInput } from './forms/TextField';
 import { Swatch } from './Swatch';
@@ -48,6 +49,7 @@ const ColorSliders = memo(function ColorSliders({
       value={initialHex}
       onChangeJS={onDrag}
       thumbSize={THUMB_SIZE}
+      thumbStyle={styles.thumb}
       boundedThumb
       colorAnnouncementFormat="hex"
     >
@@ -124,6 +126,8 @@ const styles = StyleSheet.create({
   panel: { height: 132, borderRadius: radius.control },
   // The padding leaves a thin track inside a full-height touch target.
   hueSlider: { paddingVertical: spacing.md, borderRadius: radius.full },
+  // The thumbs lie on the spectrum, which is the same in both themes.
+  thumb: { backgroundColor: lightColors.surface, borderColor: lightColors.outlineStrong },
   hexRow: { flexDirection: 'row', gap: spacing.md },
   hexField: { flex: 1 },
 });

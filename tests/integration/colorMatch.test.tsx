@@ -8,7 +8,12 @@ const INPUT_PAUSE_MS = 1500;
 
 const BLUE = createPaintFixture({ code: 'L-05', name: 'Blue', swatchHex: '#002185' });
 const YELLOW = createPaintFixture({ code: 'L-04', name: 'Yellow', swatchHex: '#FCD200' });
-const NAVY = createPaintFixture({ code: 'W-17', name: 'Navy', swatchHex: '#18308F', type: 'water' });
+const NAVY = createPaintFixture({
+  code: 'W-17',
+  name: 'Navy',
+  swatchHex: '#18308F',
+  type: 'water',
+});
 /** Four parts of BLUE and one of YELLOW. */
 const DARK_GREEN_HEX = '#006845';
 

@@ -26,7 +26,7 @@ export const FilteredMatches = memo(function FilteredMatches({
         {[null, ...PAINT_TYPES].map((type) => (
           <Chip
             key={type}
-            label={type ? PAINT_TYPE_LABELS[type] : 'All types'}
+            label={type ? PAINT_TYPE_LABELS[type] : 'All'}
             isSelected={type === selectedType}
             onPress={() => setSelectedType(type)}
           />
@@ -38,7 +38,7 @@ export const FilteredMatches = memo(function FilteredMatches({
         <Notice
           tone="neutral"
           icon="funnel-outline"
-          title="No paints of this type to match"
+          title="No paints of this type"
           message="Empty paints and ones you don't own are left out."
           action={{ label: 'Show all', onPress: () => setSelectedType(null) }}
         />
