@@ -90,7 +90,7 @@ test('paint form', async ({ page }) => {
   await pressButton(page, 'Open it');
   await captureScreenshots(page, 'paint-form-edit');
   await page.getByLabel('Notes').scrollIntoViewIfNeeded();
-  await captureScreenshots(page, 'paint-form-stock');
+  await captureScreenshots(page, 'paint-form-color');
   await pressButton(page, 'Delete paint');
   await expect(page.getByText('Delete this paint?')).toBeVisible();
   await captureScreenshots(page, 'paint-form-delete');

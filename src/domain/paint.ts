@@ -40,6 +40,9 @@ export const PAINT_QUANTITY_LABELS: Record<PaintQuantity, string> = {
   empty: 'Empty',
 };
 
+/** Replaces the quantity of a paint whose `ownedCount` is 0. */
+export const NOT_OWNED_LABEL = 'Not owned';
+
 export const PAINT_ROLES = ['base', 'mix', 'thinner'] as const;
 export type PaintRole = (typeof PAINT_ROLES)[number];
 

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { CardSegment } from '../../components/Card';
 import { ListControls, ScreenList } from '../../components/layout/ScreenList';
 import { SearchField } from '../../components/SearchField';
 import { useCyclePaintQuantity, usePaints } from '../../hooks/usePaints';
 import { updatePaintFilter, usePaintFilterStore } from '../../stores/paintFilterStore';
+import { spacing } from '../../theme/metrics';
 import { CabinetFilters } from './CabinetFilters';
 import { CabinetRow } from './CabinetRow';
 import { NoMatchingPaints } from './NoMatchingPaints';
@@ -36,8 +39,17 @@ export function Cabinet(): ReactNode {
           )}
           onEndReached={loadNextPage}
           scrollResetKey={filter}
+          ListFooterComponent={
+            <AppText variant="caption" color="onSurfaceSubtle" style={styles.hint}>
+              Touch and hold a paint to change its quantity.
+            </AppText>
+          }
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingTop: spacing.md },
+});

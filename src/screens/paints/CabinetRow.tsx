@@ -4,6 +4,7 @@ import { PaintRow } from '../../components/PaintRow';
 import {
   formatPaintTitle,
   getNextQuantity,
+  NOT_OWNED_LABEL,
   type Paint,
   PAINT_FINISH_LABELS,
   PAINT_QUANTITY_LABELS,
@@ -17,7 +18,7 @@ function createAccessibilityLabel(paint: Paint): string {
     paint.brand,
     PAINT_TYPE_LABELS[paint.type],
     PAINT_FINISH_LABELS[paint.finish],
-    paint.ownedCount === 0 ? 'Not owned' : PAINT_QUANTITY_LABELS[paint.quantity],
+    paint.ownedCount === 0 ? NOT_OWNED_LABEL : PAINT_QUANTITY_LABELS[paint.quantity],
   ]
     .filter(Boolean)
     .join(', ');

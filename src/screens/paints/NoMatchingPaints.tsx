@@ -17,7 +17,7 @@ export function NoMatchingPaints({ filter }: { filter: PaintFilter }): ReactNode
         message={
           query
             ? `Nothing matches “${query}” with these filters.`
-            : 'Nothing in your cabinet matches these filters.'
+            : 'Nothing matches these filters.'
         }
       >
         <Button
@@ -32,7 +32,7 @@ export function NoMatchingPaints({ filter }: { filter: PaintFilter }): ReactNode
     <EmptyState
       icon="search-outline"
       title="No paints found"
-      message={`Nothing in your cabinet matches “${query}”.`}
+      message={`Nothing matches “${query}”.`}
     >
       <Button
         label="Clear search"

@@ -2,14 +2,9 @@ import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { ColorPicker } from '../../components/ColorPicker';
-import { ChipField } from '../../components/forms/ChipField';
 import { LabeledField } from '../../components/forms/FieldLayout';
 import { useField } from '../../components/forms/useField';
-import { createOptions } from '../../components/sheets/chooseOption';
-import { PAINT_FINISH_LABELS, PAINT_FINISHES } from '../../domain/paint';
 import type { PaintFormValues, PaintInput } from '../../domain/paintForm';
-
-const FINISH_OPTIONS = createOptions(PAINT_FINISHES, PAINT_FINISH_LABELS);
 
 interface PaintColorCardProps {
   control: Control<PaintFormValues, unknown, PaintInput>;
@@ -28,7 +23,6 @@ export function PaintColorCard({ control }: PaintColorCardProps): ReactNode {
           onChange={swatchField.setValue}
         />
       </LabeledField>
-      <ChipField control={control} name="finish" label="Finish" options={FINISH_OPTIONS} />
     </Card>
   );
 }

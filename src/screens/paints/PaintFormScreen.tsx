@@ -84,15 +84,17 @@ function PaintForm({ navigation, route }: RootScreenProps<'PaintForm'>): ReactNo
             paint={editedPaint}
             aria-label="Find a substitute"
             title="Find a substitute"
-            subtitle="Close colours and mixes you own"
+            subtitle="From the paints you own"
             hasChevron
             onPress={() => navigation.push('ColorMatch', { substitutedPaintId: editedPaint.id })}
           />
         </RowCard>
       )}
+      {/* Most edits change the stock, so an existing paint shows it first. */}
+      {paintId ? <PaintStockCard control={form.control} isNewPaint={false} /> : null}
       <PaintIdentityCard form={form} editedPaintId={paintId} />
       <PaintColorCard control={form.control} />
-      <PaintStockCard control={form.control} isNewPaint={!paintId} />
+      {paintId ? null : <PaintStockCard control={form.control} isNewPaint />}
       <Card>
         <TextField
           control={form.control}

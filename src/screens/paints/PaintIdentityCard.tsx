@@ -1,16 +1,22 @@
 import { type ReactNode, useEffect } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card';
-import { ChipField } from '../../components/forms/ChipField';
 import { ComboField } from '../../components/forms/ComboField';
 import { FieldRow } from '../../components/forms/FieldLayout';
+import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { createOptions } from '../../components/sheets/chooseOption';
-import { PAINT_TYPE_LABELS, PAINT_TYPES } from '../../domain/paint';
+import {
+  PAINT_FINISH_LABELS,
+  PAINT_FINISHES,
+  PAINT_TYPE_LABELS,
+  PAINT_TYPES,
+} from '../../domain/paint';
 import type { PaintFormValues, PaintInput } from '../../domain/paintForm';
 import { useBrandSuggestions } from '../../hooks/usePaints';
 
 const TYPE_OPTIONS = createOptions(PAINT_TYPES, PAINT_TYPE_LABELS);
+const FINISH_OPTIONS = createOptions(PAINT_FINISHES, PAINT_FINISH_LABELS);
 
 interface PaintIdentityCardProps {
   form: UseFormReturn<PaintFormValues, unknown, PaintInput>;
@@ -57,7 +63,10 @@ export function PaintIdentityCard({ form, editedPaintId }: PaintIdentityCardProp
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <ChipField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
+      <FieldRow>
+        <SelectField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
+        <SelectField control={control} name="finish" label="Finish" options={FINISH_OPTIONS} />
+      </FieldRow>
     </Card>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { ChipField } from '../../components/forms/ChipField';
 import { LabeledField } from '../../components/forms/FieldLayout';
@@ -14,6 +16,7 @@ import {
   type PaintFormValues,
   type PaintInput,
 } from '../../domain/paintForm';
+import { spacing } from '../../theme/metrics';
 
 const QUANTITY_OPTIONS = createOptions(PAINT_QUANTITIES, PAINT_QUANTITY_LABELS);
 
@@ -35,20 +38,27 @@ export function PaintStockCard({ control, isNewPaint }: PaintStockCardProps): Re
   return (
     <Card>
       <ChipField control={control} name="quantity" label="Quantity" options={QUANTITY_OPTIONS} />
-      <LabeledField
-        label="Owned count"
-        error={ownedCountField.error}
-        hint="Use 0 for a paint that you do not own yet."
-      >
-        <Stepper
-          label="Owned count"
-          text={ownedCountField.value}
-          minimum={0}
-          maximum={MAX_OWNED_COUNT}
-          hasError={Boolean(ownedCountField.error)}
-          keyboardType="number-pad"
-          onChange={ownedCountField.setValue}
-        />
+      <Divider />
+      <LabeledField error={ownedCountField.error}>
+        <View style={styles.ownedCountRow}>
+          <View style={styles.ownedCountText}>
+            <AppText aria-hidden variant="bodyStrong">
+              Owned count
+            </AppText>
+            <AppText variant="caption" color="onSurfaceSubtle">
+              0 if not bought yet
+            </AppText>
+          </View>
+          <Stepper
+            label="Owned count"
+            text={ownedCountField.value}
+            minimum={0}
+            maximum={MAX_OWNED_COUNT}
+            hasError={Boolean(ownedCountField.error)}
+            keyboardType="number-pad"
+            onChange={ownedCountField.setValue}
+          />
+        </View>
       </LabeledField>
       <Divider />
       <SwitchField
@@ -61,3 +71,14 @@ export function PaintStockCard({ control, isNewPaint }: PaintStockCardProps): Re
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  ownedCountRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  ownedCountText: { gap: 2 },
+});

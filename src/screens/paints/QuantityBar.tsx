@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { StockBadge } from '../../components/StockBadge';
 import { useTheme } from '../../context/ThemeContext';
-import { type Paint, PAINT_QUANTITY_LABELS, type PaintQuantity } from '../../domain/paint';
+import {
+  NOT_OWNED_LABEL,
+  type Paint,
+  PAINT_QUANTITY_LABELS,
+  type PaintQuantity,
+} from '../../domain/paint';
 import type { ColorName } from '../../theme/colors';
 import { COMPACT_MAX_FONT_SCALE, radius, spacing } from '../../theme/metrics';
 
@@ -14,11 +18,17 @@ const QUANTITY_COLORS: Record<PaintQuantity, { segments: ColorName[]; label: Col
   empty: { segments: ['outline', 'outline', 'outline'], label: 'error' },
 };
 
-/** A paint that is not owned has no quantity, and shows a badge instead. */
+const LABEL_PROPS = { variant: 'caption', maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE } as const;
+
+/** A paint that is not owned has no quantity, so it shows a label without the bar. */
 export function QuantityBar({ paint }: { paint: Paint }): ReactNode {
   const { colors } = useTheme();
   if (paint.ownedCount === 0) {
-    return <StockBadge paint={paint} />;
+    return (
+      <AppText {...LABEL_PROPS} color="onSurfaceSubtle">
+        {NOT_OWNED_LABEL}
+      </AppText>
+    );
   }
   const { segments, label } = QUANTITY_COLORS[paint.quantity];
   return (
@@ -28,7 +38,7 @@ export function QuantityBar({ paint }: { paint: Paint }): ReactNode {
           <View key={index} style={[styles.segment, { backgroundColor: colors[colorName] }]} />
         ))}
       </View>
-      <AppText variant="caption" color={label} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <AppText {...LABEL_PROPS} color={label}>
         {PAINT_QUANTITY_LABELS[paint.quantity]}
       </AppText>
     </View>

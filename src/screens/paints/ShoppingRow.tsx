@@ -23,7 +23,7 @@ const REASON_TONES: Record<ShoppingReason, Tone> = {
   wishlist: 'primary',
 };
 
-/** Below this window width, divided by the text scale, the badge moves under the title. */
+/** Below this window width, divided by the text scale, the badge moves under the text. */
 const NARROW_WINDOW_WIDTH = 350;
 
 interface ShoppingRowProps {
@@ -65,17 +65,15 @@ export function ShoppingRow({ item, onBuy }: ShoppingRowProps): ReactNode {
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
-          <View style={styles.details}>
-            <AppText variant="caption" color="onSurfaceSubtle">
-              {details}
-            </AppText>
-            {isNarrow && badge}
-          </View>
+          <AppText variant="caption" color="onSurfaceSubtle">
+            {details}
+          </AppText>
           {kitText ? (
-            <AppText variant="caption" color="primary" numberOfLines={2}>
+            <AppText variant="caption" color="onSurface" numberOfLines={2}>
               {kitText}
             </AppText>
           ) : null}
+          {isNarrow && <View style={styles.stackedBadge}>{badge}</View>}
         </View>
         {!isNarrow && badge}
       </AppPressable>
@@ -100,11 +98,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 2 },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: 2,
-  },
+  stackedBadge: { alignSelf: 'flex-start', marginTop: 2 },
 });
