@@ -6,7 +6,7 @@ import type { Paint } from '../../src/domain/paint';
 import type { PhotoOwner } from '../../src/domain/photo';
 import type { StagePaint } from '../../src/domain/stage';
 import { SAMPLE_KIT_NOTES, SAMPLE_KITS, SAMPLE_STAGES, type SampleKit } from './sampleKits';
-import { SAMPLE_PAINT_RANGES, SAMPLE_RECIPES } from './samplePaints';
+import { SAMPLE_PAINT_RANGES, SAMPLE_RECIPES, SAMPLE_THINNER_NAME } from './samplePaints';
 import type { SamplePhotoName } from './samplePhotos';
 
 // Names are unique within the sample, so they serve as ids.
@@ -76,10 +76,11 @@ function createIngredient(
   const isInCabinet = SAMPLE_PAINT_RANGES.some(({ paints }) =>
     paints.some(([, name]) => name === paintName),
   );
+  const colorRole = sortIndex === 0 ? 'base' : 'mix';
   return {
     id: `${parentId} paint ${sortIndex}`,
     paintId: isInCabinet ? paintName : null,
-    role: sortIndex === 0 ? 'base' : 'mix',
+    role: paintName === SAMPLE_THINNER_NAME ? 'thinner' : colorRole,
     sortIndex,
   };
 }

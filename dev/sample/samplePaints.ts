@@ -15,6 +15,8 @@ interface SamplePaintRange {
   paints: SamplePaint[];
 }
 
+export const SAMPLE_THINNER_NAME = 'Levelling Thinner';
+
 export const SAMPLE_PAINT_RANGES: SamplePaintRange[] = [
   {
     brand: 'Kumo',
@@ -32,7 +34,7 @@ export const SAMPLE_PAINT_RANGES: SamplePaintRange[] = [
       ['L-50', 'Clear Blue', '#1668D9', 'clear', 'full'],
       ['L-59', 'Signal Orange', '#E8622A', 'semi_gloss', 'full'],
       ['L-151', 'Moon Pearl', '#E4E2EE', 'pearl', 'full'],
-      ['T-10', 'Levelling Thinner', '#E8EEF2', 'clear', 'half'],
+      ['T-10', SAMPLE_THINNER_NAME, '#E8EEF2', 'clear', 'half'],
     ],
   },
   {
@@ -100,6 +102,7 @@ export const SAMPLE_RECIPES = {
     mix: [
       ['Signal Red', 9],
       ['Black', 1],
+      [SAMPLE_THINNER_NAME, 20],
     ],
     thinnerPercent: 200,
     note: '',

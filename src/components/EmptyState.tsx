@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   },
   drawing: { width: '64%', aspectRatio: 4 / 3, transform: [{ rotate: '-8deg' }] },
   text: { maxWidth: 288, textAlign: 'center' },
-  actions: { minWidth: 200, maxWidth: '100%', gap: spacing.xs, marginTop: spacing.md },
+  actions: { minWidth: '56%', maxWidth: '100%', gap: spacing.xs, marginTop: spacing.md },
 });

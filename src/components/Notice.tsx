@@ -21,21 +21,19 @@ export function Notice({ icon, title, message, tone = 'warning', action }: Notic
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[container] }]}>
       <Icon name={icon} color={content} />
-      <View style={styles.text}>
-        <AppText variant="smallStrong" color={content}>
-          {title}
-        </AppText>
-        {message ? (
-          <AppText variant="small" color={content}>
-            {message}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText variant="smallStrong" color={content}>
+            {title}
           </AppText>
-        ) : null}
-      </View>
-      {action && (
-        <View style={styles.action}>
-          <TextLink {...action} color={content} />
+          {message ? (
+            <AppText variant="small" color={content}>
+              {message}
+            </AppText>
+          ) : null}
         </View>
-      )}
+        {action && <TextLink {...action} color={content} isUnderlined />}
+      </View>
     </View>
   );
 }
@@ -44,16 +42,17 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
     borderRadius: radius.control,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
-  action: {
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    maxWidth: '40%',
-    paddingHorizontal: spacing.sm,
+  // The action wraps below the text if the text would get narrower than its flexBasis.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
   },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

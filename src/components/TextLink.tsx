@@ -12,13 +12,20 @@ interface TextLinkProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  /** Marks the link where its color equals that of the text around it. */
+  isUnderlined?: boolean;
 }
 
 /** An inline action. Negative margins give it a full touch target in the space of one text line. */
-export function TextLink({ label, onPress, color = 'primary' }: TextLinkProps): ReactNode {
+export function TextLink({
+  label,
+  onPress,
+  color = 'primary',
+  isUnderlined = false,
+}: TextLinkProps): ReactNode {
   return (
     <AppPressable aria-label={label} onPress={() => onPress()} style={styles.link}>
-      <AppText variant="smallStrong" color={color}>
+      <AppText variant="smallStrong" color={color} style={isUnderlined && styles.underlined}>
         {label}
       </AppText>
     </AppPressable>
@@ -33,4 +40,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     marginHorizontal: -spacing.sm,
   },
+  underlined: { textDecorationLine: 'underline' },
 });

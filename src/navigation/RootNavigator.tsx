@@ -26,6 +26,12 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, a swipe anywhere goes back, which conflicts with the color picker and the viewer.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootNavigator(): ReactNode {
   const dependencies = useDependencies();
   const { colorScheme } = useTheme();
@@ -38,7 +44,7 @@ export function RootNavigator(): ReactNode {
     >
       <SheetHost>
         {/* Forms are pushed like other screens: on iOS a native modal would cover the sheet. */}
-        <Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="KitDetail" component={KitDetailScreen} />
           <Stack.Screen name="KitForm" component={KitFormScreen} />

@@ -14,7 +14,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   KitDetail: { kitId: string };
-  KitForm: { kitId?: string; draftValues?: KitFormValues };
+  KitForm: { kitId?: string; initialName?: string; draftValues?: KitFormValues };
   StageForm: { kitId: string; stageId?: string; recipeId?: string; draftValues?: StageFormValues };
   PaintForm: {
     paintId?: string;

@@ -38,6 +38,15 @@ it('names the query that matches no kit', async () => {
   expect(screen.getByText('Nothing in your stash matches “zeppelin”.')).toBeOnTheScreen();
 });
 
+it('starts a new kit from a query that matches no kit', async () => {
+  await renderApp({ kits });
+  await fillField('Search name or series', 'Zeppelin ');
+
+  await pressButton('Add it to the stash');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Zeppelin');
+});
+
 it('explains a status without kits', async () => {
   await renderApp({ kits });
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect } from 'react';
+import type { ReactNode } from 'react';
 import { ThemeProvider } from '../../context/ThemeContext';
 import { useKit } from '../../hooks/useKits';
 import type { RootScreenProps } from '../../navigation/types';
@@ -10,11 +10,6 @@ export function PhotoViewerScreen({
 }: RootScreenProps<'PhotoViewer'>): ReactNode {
   const { kitId, photoId } = route.params;
   const kit = useKit(kitId);
-
-  useLayoutEffect(() => {
-    // From iOS 26, a right swipe anywhere goes back by default, which conflicts with paging.
-    navigation.setOptions({ fullScreenGestureEnabled: false });
-  }, [navigation]);
 
   function handleOpenKit(): void {
     // popTo removes the viewer from the stack, so its kit and photos cannot be deleted under it.

@@ -21,7 +21,7 @@ import { DuplicateKitNotice } from './DuplicateKitNotice';
 import { KitProgressFields } from './KitProgressFields';
 
 export function KitFormScreen({ navigation, route }: RootScreenProps<'KitForm'>): ReactNode {
-  const { kitId: editedKitId, draftValues } = route.params;
+  const { kitId: editedKitId, initialName = '', draftValues } = route.params;
   const { generateId } = useServices();
   // A new kit has its id before the save, so that it never shows up as its own duplicate.
   const [kitId, setKitId] = useState(() => editedKitId ?? generateId());
@@ -30,7 +30,9 @@ export function KitFormScreen({ navigation, route }: RootScreenProps<'KitForm'>)
   const { grades, scales } = useKitSuggestions();
   const runSaveKit = useOperation(saveKit);
 
-  const savedValues = editedKit ? toKitFormValues(editedKit) : EMPTY_KIT_FORM_VALUES;
+  const savedValues = editedKit
+    ? toKitFormValues(editedKit)
+    : { ...EMPTY_KIT_FORM_VALUES, name: initialName };
   const form = useSchemaForm(createKitFormSchema(currencySymbol), savedValues, draftValues);
   const { control } = form;
   const draft = useFormDraft(() => ({ form: 'kit', kitId: editedKitId, values: form.getValues() }));

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -14,6 +15,7 @@ function renderKitTile({ item }: { item: KitWithCover }): ReactElement {
 }
 
 function NoMatchingKits({ filter }: { filter: KitFilter }): ReactNode {
+  const navigation = useNavigation();
   const query = filter.query.trim();
   const clearStatus = (): void => updateKitFilter({ status: null });
 
@@ -39,9 +41,9 @@ function NoMatchingKits({ filter }: { filter: KitFilter }): ReactNode {
         <Button label="Search all kits" variant="outlined" onPress={clearStatus} />
       ) : (
         <Button
-          label="Clear search"
+          label="Add it to the stash"
           variant="outlined"
-          onPress={() => updateKitFilter({ query: '' })}
+          onPress={() => navigation.navigate('KitForm', { initialName: query })}
         />
       )}
     </EmptyState>
