@@ -58,6 +58,14 @@ export function replaceRecipeItems(database: Database, recipeId: string, rows: R
   insertRows(database, recipeItems, rows);
 }
 
+export function clearSourceStage(database: Database, stageId: string): void {
+  database
+    .update(recipes)
+    .set({ sourceStageId: null })
+    .where(eq(recipes.sourceStageId, stageId))
+    .run();
+}
+
 /** Cascades to recipe items. Stages lose the link and keep their own paints. */
 export function deleteRecipeRow(database: Database, recipeId: string): void {
   database.delete(recipes).where(eq(recipes.id, recipeId)).run();

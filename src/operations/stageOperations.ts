@@ -1,6 +1,6 @@
 import { deleteDraft } from '../database/draftRepository';
 import { deleteOwnerPhotos } from '../database/photoRepository';
-import { getRecipe } from '../database/recipeRepository';
+import { clearSourceStage, getRecipe } from '../database/recipeRepository';
 import {
   countStages,
   deleteStageRow,
@@ -52,6 +52,9 @@ export function saveStage(
   const { previousPhotos } = runTransaction(database, () => {
     upsertStage(database, stage);
     replaceStagePaints(database, stageId, stagePaints);
+    if (savedStage?.recipeId && !linkedRecipe) {
+      clearSourceStage(database, stageId);
+    }
     if (newRecipeName !== null) {
       // The stage and the recipe reference each other, so the stage is linked once both exist.
       const newRecipeId = services.generateId();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { togglePaints } from '../helpers/mixActions';
-import { createCabinetCollection } from '../helpers/mixFixtures';
+import { createCabinetCollection, createRecipeCollection } from '../helpers/mixFixtures';
 import { renderApp, restartApp } from '../helpers/renderApp';
 import { fillField, pressButton, pressControl } from '../helpers/userActions';
 
@@ -51,6 +51,17 @@ it('removes the row of an unchecked paint', async () => {
   await togglePaints('Blue');
 
   expect(screen.queryByLabelText('Parts of Blue')).toBeNull();
+});
+
+it('leaves the form unchanged when no paint is toggled', async () => {
+  await renderApp(createRecipeCollection());
+  await pressButton(/^Kestrel/);
+  await pressButton(/^Edit stage/);
+  await togglePaints();
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('button', { name: 'Add stage' })).toBeOnTheScreen();
 });
 
 it('adds a missing paint without losing the stage', async () => {

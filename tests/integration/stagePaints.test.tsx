@@ -114,6 +114,15 @@ describe('Save as recipe', () => {
     expect(screen.getByLabelText('Parts of White')).toHaveDisplayValue('1');
   });
 
+  it('says that cleared parts count as 1', async () => {
+    await openNewStage('Blue');
+    await toggleSaveAsRecipe();
+
+    await fillField('Parts of Blue', '');
+
+    expect(screen.getByText('Blank counts as 1 part')).toBeOnTheScreen();
+  });
+
   it('needs a name', async () => {
     await openNewStage('Blue');
     await toggleSaveAsRecipe();
@@ -169,6 +178,18 @@ describe('a stage with a recipe', () => {
 
     const { recipes, recipeItems } = collection;
     expect(readCollection(database)).toMatchObject({ recipes, recipeItems });
+  });
+
+  it('stops being the source of the recipe when it is unlinked', async () => {
+    const { database } = await openSavedStage();
+
+    await pressButton('Unlink');
+    await pressButton('Save stage');
+
+    expect(readCollection(database)).toMatchObject({
+      stages: [{ recipeId: null }],
+      recipes: [{ sourceStageId: null }],
+    });
   });
 
   it('can be saved as a new recipe after it is unlinked', async () => {
