@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
+import { Divider } from '../../components/Card';
 import { LabeledField } from '../../components/forms/FieldLayout';
 import { Stepper } from '../../components/forms/Stepper';
 import { Icon } from '../../components/Icon';
@@ -56,36 +57,39 @@ export function IngredientField({
     </AppText>
   );
   return (
-    <LabeledField error={error} hint={hint}>
-      {!isTitleInline && titleText}
-      <View style={styles.row}>
-        <AppPressable
-          aria-label={`Role of ${title}: ${roleLabel}`}
-          accessibilityHint="Changes the role or removes the paint"
-          onPress={handlePress}
-          style={[styles.paintButton, { flexBasis: MIN_PAINT_BUTTON_WIDTH * fontScale }]}
-        >
-          <IngredientSwatch paint={paint} />
-          <View style={styles.text}>
-            {isTitleInline && titleText}
-            <View style={styles.role}>
-              <AppText variant="smallStrong" color="primary">
-                {roleLabel}
-              </AppText>
-              <Icon name="chevron-down" size={14} color="primary" />
+    <>
+      <LabeledField error={error} hint={hint}>
+        {!isTitleInline && titleText}
+        <View style={styles.row}>
+          <AppPressable
+            aria-label={`Role of ${title}: ${roleLabel}`}
+            accessibilityHint="Changes the role or removes the paint"
+            onPress={handlePress}
+            style={[styles.paintButton, { flexBasis: MIN_PAINT_BUTTON_WIDTH * fontScale }]}
+          >
+            <IngredientSwatch paint={paint} />
+            <View style={styles.text}>
+              {isTitleInline && titleText}
+              <View style={styles.role}>
+                <AppText variant="smallStrong" color="primary">
+                  {roleLabel}
+                </AppText>
+                <Icon name="chevron-down" size={14} color="primary" />
+              </View>
             </View>
-          </View>
-        </AppPressable>
-        <Stepper
-          label={`Parts of ${title}`}
-          text={String(values.parts)}
-          onChange={(parts) => onChange({ ...values, parts })}
-          minimum={MIN_PARTS}
-          maximum={MAX_PARTS}
-          hasError={error !== undefined}
-        />
-      </View>
-    </LabeledField>
+          </AppPressable>
+          <Stepper
+            label={`Parts of ${title}`}
+            text={String(values.parts)}
+            onChange={(parts) => onChange({ ...values, parts })}
+            minimum={MIN_PARTS}
+            maximum={MAX_PARTS}
+            hasError={error !== undefined}
+          />
+        </View>
+      </LabeledField>
+      {!isTitleInline && <Divider />}
+    </>
   );
 }
 

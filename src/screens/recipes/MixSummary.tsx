@@ -6,7 +6,8 @@ import { excludeThinners, formatDilution, formatRatio } from '../../domain/mix';
 import { estimateRecipeColor, type RecipeMix } from '../../domain/recipe';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme/metrics';
 
-/** A longer ratio would wrap in the display size on a narrow screen. */
+// Longer text uses a smaller size, so that it fits beside the swatch on a narrow screen.
+const MAX_TITLE_NAME_LENGTH = 40;
 const MAX_DISPLAY_RATIO_LENGTH = 8;
 
 function describeMissingEstimate({ ingredients }: RecipeMix): string {
@@ -30,7 +31,11 @@ export function MixSummary({ mix, name }: MixSummaryProps): ReactNode {
       <Swatch hexColor={hexColor} size={76} />
       <View style={styles.text}>
         {name !== undefined && (
-          <AppText role="heading" variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          <AppText
+            role="heading"
+            variant={name.length > MAX_TITLE_NAME_LENGTH ? 'bodyStrong' : 'title'}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {name}
           </AppText>
         )}

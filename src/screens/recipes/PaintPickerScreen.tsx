@@ -5,7 +5,6 @@ import { Icon } from '../../components/Icon';
 import { HeaderButton, StackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { PaintRow } from '../../components/PaintRow';
-import { StockBadge } from '../../components/StockBadge';
 import { EMPTY_PAINT_FILTER, type Paint } from '../../domain/paint';
 import { usePaints } from '../../hooks/usePaints';
 import type { RootScreenProps } from '../../navigation/types';
@@ -25,14 +24,11 @@ const PaintOption = memo(function PaintOption({ paint }: { paint: Paint }): Reac
       aria-checked={isSelected}
       paint={paint}
       trailing={
-        <>
-          <StockBadge paint={paint} />
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            color={isSelected ? 'primary' : 'onSurfaceSubtle'}
-            size={26}
-          />
-        </>
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          color={isSelected ? 'primary' : 'onSurfaceSubtle'}
+          size={26}
+        />
       }
       onPress={() => (isSelected ? deselectPaint(paint.id) : selectPaint(paint.id))}
     />

@@ -11,7 +11,9 @@ import { spacing } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 
 const MIN_LABEL_WIDTH = 140;
-const INPUT_WIDTH = 100;
+const MIN_INPUT_WIDTH = 100;
+/** The width of the steppers in the rows above. */
+const MAX_INPUT_WIDTH = 134;
 
 interface ThinnerFieldProps {
   value: NumberFieldValue;
@@ -30,17 +32,22 @@ export function ThinnerField({
   const [isFocused, setIsFocused] = useState(false);
   const { fontScale } = useWindowDimensions();
   const isDerived = derivedPercent !== null;
+  const inputBounds = {
+    flexGrow: 1,
+    width: MIN_INPUT_WIDTH * fontScale,
+    maxWidth: MAX_INPUT_WIDTH * fontScale,
+  };
   return (
     <LabeledField error={error}>
       <View style={styles.row}>
         <ListRow
           leading={<IconTile icon="water-outline" />}
           title="Thinner"
-          subtitle={isDerived ? 'Set by its parts' : '% of the paint'}
+          subtitle={isDerived ? 'From parts' : '% of the paint'}
           style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
           trailing={isDerived && <Icon name="lock-closed" size={14} />}
         />
-        <View style={{ width: INPUT_WIDTH * fontScale }}>
+        <View style={inputBounds}>
           <InputFrame hasError={error !== undefined} isFocused={isFocused && !isDerived}>
             <AppTextInput
               aria-label="Thinner %"

@@ -48,7 +48,7 @@ export function StagePaintsCard({ control, onOpenPicker }: StagePaintsCardProps)
           <ListRow
             leading={<RecipeSwatch recipe={linkedRecipe} size={INGREDIENT_SWATCH_SIZE} />}
             title={linkedRecipe.name}
-            subtitle="Changes here do not alter this recipe"
+            subtitle="Recipe · unchanged by edits here"
             trailing={<TextLink label="Unlink" onPress={() => recipeIdField.onChange(null)} />}
             style={styles.recipeRow}
           />
