@@ -137,6 +137,15 @@ it.each([
   expect(files.listFileNames('photos')).toEqual([...REFERENCED_FILE_NAMES, 'orphan.jpg']);
 });
 
+it('keeps the files of a running import if the app mounts again in the same process', async () => {
+  await runCleanupAfter(HOUR_MS);
+  const { writtenFileUris } = await prepareBackupText(context, VERSION_1_BACKUP);
+
+  await runCleanupAfter(2 * HOUR_MS);
+
+  expect(files.listFileNames('photos')).toEqual([...REFERENCED_FILE_NAMES, ...writtenFileUris]);
+});
+
 it('deletes nothing after it is canceled', async () => {
   createFile('photos', 'orphan.jpg');
   const cancelCleanup = startCleanupAfter(HOUR_MS);

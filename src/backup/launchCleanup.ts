@@ -4,6 +4,7 @@ import type { OperationContext } from '../operations/operationContext';
 import { deleteUnreferencedPhotoFiles } from '../operations/photoOperations';
 import { locatePhotoFile } from '../photos/photoFiles';
 import type { FileStorage, StorageDirectory, StoredFile } from '../services/fileStorage';
+import type { PlatformServices } from '../services/platformServices';
 import { PARTIAL_FILE_SUFFIX } from './backupFormat';
 import { createTask, type Task, TaskCanceledError, waitForTimeout } from './task';
 
@@ -20,6 +21,12 @@ const RECHECK_DELAY_MS = 10_000;
 const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
 
 const QUERY_BATCH_SIZE = 500;
+
+/**
+ * Android can recreate its activity, which mounts the app again on the same services while an import
+ * continues. A second cleanup would take that import's files for those of an earlier launch.
+ */
+const launchedServices = new WeakSet<PlatformServices>();
 
 function listFiles(files: FileStorage, directory: StorageDirectory): StoredFile[] {
   return files.listFileNames(directory).map((name) => ({ directory, name }));
@@ -92,9 +99,13 @@ async function deleteOrphanedFiles(context: OperationContext, task: Task): Promi
 
 /**
  * Deletes, in the background, old exports and the files of writes that process death interrupted.
- * Returns a function that cancels the cleanup.
+ * It runs once per process, and returns a function that cancels the run.
  */
-export function startLaunchCleanup(context: OperationContext): () => void {
+export function startLaunchCleanup(context: OperationContext): (() => void) | undefined {
+  if (launchedServices.has(context.services)) {
+    return undefined;
+  }
+  launchedServices.add(context.services);
   const controller = new AbortController();
   deleteOrphanedFiles(context, createTask({ signal: controller.signal })).catch((error) => {
     if (!(error instanceof TaskCanceledError)) {

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import {
   exportBackupText,
@@ -8,8 +7,9 @@ import {
 } from '../../tests/helpers/backup';
 import { collectionArbitrary } from '../../tests/helpers/collectionArbitrary';
 import { createTestContext } from '../../tests/helpers/createTestContext';
-import { paints, recipes } from '../database/schema';
 import { deleteKit } from '../operations/kitOperations';
+import { deletePaint } from '../operations/paintOperations';
+import { deleteRecipe } from '../operations/recipeOperations';
 import { deleteStage } from '../operations/stageOperations';
 
 const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 50 };
@@ -17,8 +17,8 @@ const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 50 };
 const DELETE_OPERATIONS = {
   kit: deleteKit,
   stage: deleteStage,
-  paint: ({ database }, id) => database.delete(paints).where(eq(paints.id, id)).run(),
-  recipe: ({ database }, id) => database.delete(recipes).where(eq(recipes.id, id)).run(),
+  paint: deletePaint,
+  recipe: deleteRecipe,
 };
 
 const chunkBytesArbitrary = fc.oneof(

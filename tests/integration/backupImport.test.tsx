@@ -67,9 +67,8 @@ describe('confirmation', () => {
 
   it('leaves no file after the app is killed and launched again', async () => {
     await pickBackup();
-    context.services.getCurrentTime.mockReturnValue(new Date(2027, 0, 10));
 
-    await restartApp(context.services);
+    await restartApp({ ...context.services, getCurrentTime: () => new Date(2027, 0, 10) });
     await advanceTime(30_000);
 
     expect(readStorageSnapshot(context)).toEqual(initialSnapshot);
