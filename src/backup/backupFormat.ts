@@ -12,7 +12,7 @@ export const PARTIAL_FILE_SUFFIX = '.partial';
 /** Limit on one JSON string, such as the base64 of an image. A stored photo takes about 0.5 MB. */
 export const MAX_VALUE_BYTES = 32_000_000;
 
-/** Limit on everything outside `images`. 5,000 kits with 50,000 photos take about 35 MB. */
+/** Limit on everything outside `images`. 5,000 kits with 50,000 photos take about 30 MB. */
 export const MAX_RECORDS_BYTES = 128_000_000;
 
 export interface BackupContent {
