@@ -14,6 +14,9 @@
       * { scrollbar-width: none; -webkit-font-smoothing: antialiased; }
       input, textarea { outline: none; }
 
+      /* A covered screen keeps its layout on a phone. Without one, its list would mount every row. */
+      #root div[style*='display: none'] { display: flex !important; visibility: hidden; }
+
       /* Gives react-native-web's switch the proportions and thumb color of a native one. */
       div:has(> input[role='switch']) { width: 48px !important; height: 28px !important; }
       div:has(> input[role='switch']) > div:first-child { height: 100%; border-radius: 14px !important; }

@@ -5,7 +5,7 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
 function findChromiumExecutable(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = directories
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidatePath) => existsSync(candidatePath));

@@ -20,7 +20,7 @@ test('cabinet', async ({ page }) => {
   await fillField(page, 'Search code, name or brand', 'magenta');
   await expect(page.getByText('No paints found')).toBeVisible();
   await captureScreenshots(page, 'cabinet-no-search-match');
-  await pressButton(page, 'Clear search');
+  await pressButton(page, 'Clear search text');
   await page.getByRole('button', { name: /^L-02 Black/ }).click({ delay: 900 });
   await expect(page.getByText('L-02 Black set to Half')).toBeVisible();
   await captureScreenshots(page, 'cabinet-quantity-changed');

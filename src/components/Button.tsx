@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     maxWidth: '100%',
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },

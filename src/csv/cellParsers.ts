@@ -1,4 +1,3 @@
-import { parseDecimal } from '../domain/decimal';
 import { normalizeText } from '../domain/textKeys';
 
 /** Returns a parser that maps each synonym to its key, ignoring case, spaces and punctuation. */
@@ -23,9 +22,4 @@ export function parseBoolean(text: string): boolean | null {
     return true;
   }
   return FALSE_PATTERN.test(normalizedText) ? false : null;
-}
-
-export function parseCount(text: string, minimum: number, maximum: number): number | null {
-  const count = parseDecimal(text) ?? NaN;
-  return Number.isInteger(count) && count >= minimum && count <= maximum ? count : null;
 }

@@ -1,6 +1,7 @@
+import { parseCount } from '../domain/decimal';
 import { kitNameSchema, MAX_KIT_NAME_LENGTH } from '../domain/fieldSchemas';
 import type { Kit, KitStatus } from '../domain/kit';
-import { parseBoolean, parseCount } from './cellParsers';
+import { parseBoolean } from './cellParsers';
 import { type CsvDate, isPartialDate, isZeroDate, parseCsvDate } from './csvDates';
 import { CsvRowError } from './csvErrors';
 import { findGradeInName, normalizeGrade, normalizeScale, parseKitStatus } from './kitCells';

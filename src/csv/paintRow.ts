@@ -1,6 +1,7 @@
+import { parseCount } from '../domain/decimal';
 import { hasPaintTitle } from '../domain/fieldSchemas';
 import { getPresetOwnedCount, MAX_OWNED_COUNT, type PaintInput } from '../domain/paintForm';
-import { parseBoolean, parseCount } from './cellParsers';
+import { parseBoolean } from './cellParsers';
 import { CsvRowError } from './csvErrors';
 import {
   findCssColor,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { parseDecimal } from './decimal';
+import { parseCount } from './decimal';
 import {
   hasPaintTitle,
   optionalTextSchema,
@@ -19,11 +19,6 @@ export interface PaintFormValues extends Omit<PaintInput, 'code' | 'ownedCount'>
   ownedCount: string;
 }
 
-function parseOwnedCount(text: string): number | null {
-  const count = parseDecimal(text);
-  return count !== null && Number.isInteger(count) && count <= MAX_OWNED_COUNT ? count : null;
-}
-
 export const paintFormSchema: z.ZodType<PaintInput, PaintFormValues> = z
   .object({
     brand: textSchema,
@@ -34,7 +29,10 @@ export const paintFormSchema: z.ZodType<PaintInput, PaintFormValues> = z
     swatchHex: swatchHexSchema,
     quantity: z.enum(PAINT_QUANTITIES),
     wishlist: z.boolean(),
-    ownedCount: z.string().transform(parseOwnedCount).pipe(z.number(OWNED_COUNT_MESSAGE)),
+    ownedCount: z
+      .string()
+      .transform((text) => parseCount(text, 0, MAX_OWNED_COUNT))
+      .pipe(z.number(OWNED_COUNT_MESSAGE)),
     notes: textSchema,
   })
   // Without `when`, zod skips this check while another field is invalid.

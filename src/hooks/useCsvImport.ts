@@ -4,7 +4,7 @@ import { readCsvPreview } from '../csv/csvImport';
 import type { CsvRecordType } from '../csv/csvPreview';
 import type { KitCsvPreview } from '../csv/kitCsv';
 import type { PaintCsvPreview } from '../csv/paintCsv';
-import { getPickedCsvDocument, useCsvDocumentStore } from '../stores/csvDocumentStore';
+import type { PickedDocument } from '../services/platformServices';
 import { showError } from '../stores/snackbarStore';
 
 type CsvReadState =
@@ -13,23 +13,25 @@ type CsvReadState =
   | { status: 'ready'; preview: KitCsvPreview | PaintCsvPreview };
 
 /** Returns a function that opens the file picker and calls `onPicked` unless the user cancels. */
-export function useCsvPicker(onPicked: () => void): () => Promise<void> {
+export function useCsvPicker(
+  onPicked: (pickedDocument: PickedDocument) => void,
+): () => Promise<void> {
   const services = useServices();
   return async () => {
     const pickedDocument = await services
       .pickDocument()
       .catch(() => showError('Could not open your files'));
     if (pickedDocument) {
-      useCsvDocumentStore.setState({ pickedDocument });
-      onPicked();
+      onPicked(pickedDocument);
     }
   };
 }
 
-/** Reads the file that `useCsvPicker` had picked when the component mounted. */
-export function useCsvPreview(recordType: CsvRecordType): CsvReadState & { fileName: string } {
+export function useCsvPreview(
+  recordType: CsvRecordType,
+  pickedDocument: PickedDocument,
+): CsvReadState {
   const context = useDependencies();
-  const [pickedDocument] = useState(getPickedCsvDocument);
   const [readState, setReadState] = useState<CsvReadState>({ status: 'reading' });
 
   // Not a query: reading deletes the picker's copy, so a refresh after a write would fail.
@@ -40,5 +42,5 @@ export function useCsvPreview(recordType: CsvRecordType): CsvReadState & { fileN
     );
   }, [context, recordType, pickedDocument]);
 
-  return { ...readState, fileName: pickedDocument.name };
+  return readState;
 }

@@ -1,7 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CsvRecordType } from '../csv/csvPreview';
 import type { KitFormValues } from '../domain/kitForm';
 import type { StageFormValues } from '../domain/stageForm';
+import type { PickedDocument } from '../services/platformServices';
 
 export type TabParamList = {
   Kits: undefined;
@@ -24,7 +26,7 @@ export type RootStackParamList = {
   };
   PaintPicker: undefined;
   KitPicker: { recipeId: string };
-  CsvImport: { recordType: 'kits' | 'paints' };
+  CsvImport: { recordType: CsvRecordType; pickedDocument: PickedDocument };
   RecipeDetail: { recipeId: string };
   RecipeForm: { recipeId?: string; initialItems?: { paintId: string; parts: number }[] };
   ColorMatch: { substitutedPaintId?: string };

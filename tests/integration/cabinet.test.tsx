@@ -132,7 +132,7 @@ describe('search and filters', () => {
     await openCabinet();
     await fillField(SEARCH_LABEL, 'magenta');
 
-    await pressButton('Clear search');
+    await pressButton('Clear search text');
 
     expect(getPaintTitles()).toHaveLength(4);
   });

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 import { readCollection } from '../../src/database/collectionRepository';
 import { createScalematesCsv, readCsvFixture } from '../helpers/csvFiles';
 import { fillDisk } from '../helpers/fillDisk';
 import { createKitFixture } from '../helpers/fixtures';
+import { mockListLayout } from '../helpers/mockListLayout';
 import { queuePickedDocument } from '../helpers/pickerResults';
 import { renderApp } from '../helpers/renderApp';
 import {
@@ -31,13 +31,7 @@ async function openPreview(recordType, content, collection = {}) {
 }
 
 describe('a large file', () => {
-  // The test renderer measures every row as 0 points high, so FlashList would mount all of them.
-  beforeEach(() => {
-    jest
-      .spyOn(View.prototype, 'measureLayout')
-      .mockImplementation((_, onSuccess) => onSuccess(0, 0, 390, 200));
-  });
-  afterEach(() => View.prototype.measureLayout.mockRestore());
+  beforeEach(() => mockListLayout({ width: 390, height: 200 }));
 
   it('shows a 300-row Scalemates export in the kit grid after three taps', async () => {
     const { services } = await renderApp();

@@ -6,17 +6,9 @@ import type { OperationResult } from '../../operations/operationContext';
 import { Button } from '../Button';
 import { HeaderButton, StackHeader } from '../layout/Header';
 import { Screen } from '../layout/Screen';
-import { requestConfirmation } from '../sheets/showDialog';
+import { confirmAndDelete, type DeleteAction } from '../sheets/confirmAndDelete';
 import { FormScrollView } from './FormScrollView';
 import { useDiscardGuard } from './useDiscardGuard';
-
-interface DeleteAction {
-  label: string;
-  /** The title of the confirmation. */
-  title: string;
-  message: string;
-  onDelete: () => Promise<OperationResult<void>>;
-}
 
 interface FormScreenProps<Values extends FieldValues, Input, Saved> {
   form: UseFormReturn<Values, unknown, Input>;
@@ -93,14 +85,8 @@ export function FormScreen<Values extends FieldValues, Input, Saved>({
     isLockedRef.current = false;
   }
 
-  async function handleDelete({ title, message, onDelete }: DeleteAction): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title,
-      message,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed && (await onDelete()).isSuccess) {
+  async function handleDelete(action: DeleteAction): Promise<void> {
+    if (await confirmAndDelete(action)) {
       disableGuard();
       onDiscard?.();
       navigation.goBack();
@@ -114,7 +100,7 @@ export function FormScreen<Values extends FieldValues, Input, Saved>({
           {deleteAction && (
             <HeaderButton
               icon="trash-outline"
-              label={deleteAction.label}
+              label={`Delete ${deleteAction.recordNoun}`}
               onPress={() => handleDelete(deleteAction)}
             />
           )}

@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   nonInteractive: { pointerEvents: 'none' },
-  text: { flex: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  text: { flex: 1, marginHorizontal: spacing.sm, marginVertical: spacing.md },
   undoButton: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import {
   classifyDifference,
   MATCH_QUALITY_LABELS,
@@ -11,9 +12,6 @@ import {
 } from '../../domain/colorDifference';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
-
-/** Below this window width, scaled by the text size, the badge moves under the text. */
-const MIN_INLINE_BADGE_WIDTH = 360;
 
 const QUALITY_TONES: Record<MatchQuality, Tone> = {
   very_close: 'success',
@@ -37,8 +35,7 @@ export function MatchRow({
   difference,
   onPress,
 }: MatchRowProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isBadgeInline = width >= MIN_INLINE_BADGE_WIDTH * fontScale;
+  const isBadgeInline = !useIsNarrowWindow();
   const quality = classifyDifference(difference);
   const label = `${titles.join(' ')}, ${subtitle}, ${MATCH_QUALITY_LABELS[quality]}`;
   const badge = <Badge label={MATCH_QUALITY_LABELS[quality]} tone={QUALITY_TONES[quality]} />;

@@ -13,7 +13,9 @@ interface CsvImportControlProps {
 
 function useStartCsvImport(recordType: CsvRecordType): () => Promise<void> {
   const navigation = useNavigation();
-  return useCsvPicker(() => navigation.navigate('CsvImport', { recordType }));
+  return useCsvPicker((pickedDocument) =>
+    navigation.navigate('CsvImport', { recordType, pickedDocument }),
+  );
 }
 
 export function CsvImportRow({ recordType }: CsvImportControlProps): ReactNode {

@@ -13,16 +13,18 @@ import { ReadFailure } from './ReadFailure';
 import { RECORD_TYPE_DETAILS } from './recordTypes';
 
 export function CsvImportScreen({ navigation, route }: RootScreenProps<'CsvImport'>): ReactNode {
-  const { recordType } = route.params;
+  const { recordType, pickedDocument } = route.params;
   const { colors } = useTheme();
-  const readState = useCsvPreview(recordType);
+  const readState = useCsvPreview(recordType, pickedDocument);
   // A new screen instance starts without the answers given for the previous file.
-  const pickAnotherFile = useCsvPicker(() => navigation.replace('CsvImport', { recordType }));
+  const pickAnotherFile = useCsvPicker((nextDocument) =>
+    navigation.replace('CsvImport', { recordType, pickedDocument: nextDocument }),
+  );
   const header = (
     <StackHeader
       isModal
       title={RECORD_TYPE_DETAILS[recordType].title}
-      subtitle={readState.fileName}
+      subtitle={pickedDocument.name}
     >
       {readState.status === 'ready' && (
         <HeaderButton

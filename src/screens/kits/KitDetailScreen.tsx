@@ -4,13 +4,12 @@ import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
-import { HeaderButton, StackHeader } from '../../components/layout/Header';
+import { DetailHeader } from '../../components/layout/DetailHeader';
+import { StackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { chooseOption } from '../../components/sheets/chooseOption';
-import { requestConfirmation } from '../../components/sheets/showDialog';
 import type { Kit } from '../../domain/kit';
 import { formatCount, joinDetails } from '../../domain/textFormat';
 import { useKit } from '../../hooks/useKits';
@@ -18,26 +17,13 @@ import { useOperation } from '../../hooks/useOperation';
 import { useStageCount, useStages } from '../../hooks/useStages';
 import type { RootScreenProps } from '../../navigation/types';
 import { deleteKit } from '../../operations/kitOperations';
-import { showSuccess } from '../../stores/snackbarStore';
 import { spacing } from '../../theme/metrics';
 import { TimelineEntry } from '../stages/TimelineEntry';
 import { KitSummary } from './KitSummary';
 
-async function confirmKitDeletion(kit: Kit, stageCount: number): Promise<boolean> {
-  const action = await chooseOption({
-    title: 'Kit options',
-    options: [{ value: 'delete', label: 'Delete kit', icon: 'trash-outline', tone: 'error' }],
-  });
-  if (action !== 'delete') {
-    return false;
-  }
+function describeKitDeletion(kit: Kit, stageCount: number): string {
   const contents = stageCount > 0 ? `${formatCount(stageCount, 'stage')} and photos` : 'photos';
-  return requestConfirmation({
-    title: 'Delete this kit?',
-    message: `This deletes ${kit.name} with its ${contents}, and cannot be undone. Your recipes stay.`,
-    confirmLabel: 'Delete',
-    isDestructive: true,
-  });
+  return `This deletes ${kit.name} with its ${contents}, and cannot be undone. Your recipes stay.`;
 }
 
 export function KitDetailScreen({ navigation, route }: RootScreenProps<'KitDetail'>): ReactNode {
@@ -46,17 +32,6 @@ export function KitDetailScreen({ navigation, route }: RootScreenProps<'KitDetai
   const stageCount = useStageCount(kitId);
   const { rows: stages, loadNextPage } = useStages(kitId);
   const runDeleteKit = useOperation(deleteKit);
-
-  async function handleMenu(): Promise<void> {
-    if (!kit || !(await confirmKitDeletion(kit, stageCount))) {
-      return;
-    }
-    const { isSuccess } = await runDeleteKit(kitId);
-    if (isSuccess) {
-      navigation.goBack();
-      showSuccess(`${kit.name} deleted`);
-    }
-  }
 
   if (!kit) {
     return (
@@ -68,14 +43,16 @@ export function KitDetailScreen({ navigation, route }: RootScreenProps<'KitDetai
   return (
     <Screen
       header={
-        <StackHeader title="Kit">
-          <HeaderButton
-            icon="create-outline"
-            label="Edit kit"
-            onPress={() => navigation.navigate('KitForm', { kitId })}
-          />
-          <HeaderButton icon="ellipsis-horizontal" label="More options" onPress={handleMenu} />
-        </StackHeader>
+        <DetailHeader
+          title="Kit"
+          onEdit={() => navigation.navigate('KitForm', { kitId })}
+          deleteAction={{
+            recordNoun: 'kit',
+            recordName: kit.name,
+            message: describeKitDeletion(kit, stageCount),
+            onDelete: () => runDeleteKit(kitId),
+          }}
+        />
       }
       footer={
         <>

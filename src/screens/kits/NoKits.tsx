@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { RestoreBackupButton } from '../backup/RestoreBackupButton';
+import { CsvImportButton } from '../csvImport/CsvImportControls';
 
 export function NoKits({ onAddKit }: { onAddKit: () => void }): ReactNode {
   return (
@@ -11,6 +12,7 @@ export function NoKits({ onAddKit }: { onAddKit: () => void }): ReactNode {
     >
       <Button label="Add kit" icon="add" onPress={onAddKit} />
       <RestoreBackupButton />
+      <CsvImportButton recordType="kits" />
     </EmptyState>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -5,6 +6,7 @@ import { EMPTY_PAINT_FILTER, type PaintFilter } from '../../domain/paint';
 import { updatePaintFilter } from '../../stores/paintFilterStore';
 
 export function NoMatchingPaints({ filter }: { filter: PaintFilter }): ReactNode {
+  const navigation = useNavigation();
   const { brand, type, quantity, isWishlistOnly } = filter;
   const query = filter.query.trim();
   const hasActiveFilter = brand !== null || type !== null || quantity !== null || isWishlistOnly;
@@ -35,9 +37,9 @@ export function NoMatchingPaints({ filter }: { filter: PaintFilter }): ReactNode
       message={`Nothing matches “${query}”.`}
     >
       <Button
-        label="Clear search"
+        label="Add it to the cabinet"
         variant="outlined"
-        onPress={() => updatePaintFilter({ query: '' })}
+        onPress={() => navigation.navigate('PaintForm', { initialName: query })}
       />
     </EmptyState>
   );

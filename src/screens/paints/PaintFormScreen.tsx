@@ -68,12 +68,12 @@ function PaintForm({ navigation, route }: RootScreenProps<'PaintForm'>): ReactNo
       onSaved={handleSaved}
       onAddAnother={paintId ? undefined : handleAddAnother}
       deleteAction={
-        paintId && usage
+        editedPaint && usage
           ? {
-              label: 'Delete paint',
-              title: 'Delete this paint?',
+              recordNoun: 'paint',
+              recordName: formatPaintTitle(editedPaint),
               message: describePaintDeletion(usage),
-              onDelete: () => runDeletePaint(paintId),
+              onDelete: () => runDeletePaint(editedPaint.id),
             }
           : undefined
       }

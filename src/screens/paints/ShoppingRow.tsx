@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Swatch } from '../../components/Swatch';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { useTheme } from '../../context/ThemeContext';
 import { formatPaintTitle, PAINT_FINISH_LABELS, PAINT_TYPE_LABELS } from '../../domain/paint';
 import {
@@ -23,9 +24,6 @@ const REASON_TONES: Record<ShoppingReason, Tone> = {
   wishlist: 'primary',
 };
 
-/** Below this window width, divided by the text scale, the badge moves under the text. */
-const NARROW_WINDOW_WIDTH = 350;
-
 interface ShoppingRowProps {
   item: ShoppingItem;
   onBuy: () => void;
@@ -34,8 +32,7 @@ interface ShoppingRowProps {
 export function ShoppingRow({ item, onBuy }: ShoppingRowProps): ReactNode {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
 
   const title = formatPaintTitle(item);
   const reason = getShoppingReason(item);

@@ -6,6 +6,7 @@ import { Divider } from '../../components/Card';
 import { LabeledField } from '../../components/forms/FieldLayout';
 import { Stepper } from '../../components/forms/Stepper';
 import { Icon } from '../../components/Icon';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { MAX_PARTS, MIN_PARTS } from '../../domain/fieldSchemas';
 import { formatIngredientTitle } from '../../domain/mix';
 import type { IngredientFormValues } from '../../domain/mixForm';
@@ -13,9 +14,6 @@ import { type Paint, PAINT_ROLE_LABELS } from '../../domain/paint';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { chooseIngredientAction } from './chooseIngredientAction';
 import { IngredientSwatch } from './IngredientSwatch';
-
-/** Below this window width, scaled by the text size, the title does not fit beside the stepper. */
-const MIN_INLINE_TITLE_WINDOW_WIDTH = 360;
 
 /** With less room than this for the swatch and the role, the stepper wraps below them. */
 const MIN_PAINT_BUTTON_WIDTH = 112;
@@ -37,8 +35,8 @@ export function IngredientField({
   onChange,
   onRemove,
 }: IngredientFieldProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isTitleInline = width >= MIN_INLINE_TITLE_WINDOW_WIDTH * fontScale;
+  const { fontScale } = useWindowDimensions();
+  const isTitleInline = !useIsNarrowWindow();
   const title = formatIngredientTitle(paint);
   const roleLabel = PAINT_ROLE_LABELS[values.role];
 

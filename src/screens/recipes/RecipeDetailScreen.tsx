@@ -1,33 +1,14 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { HeaderButton, StackHeader } from '../../components/layout/Header';
+import { DetailHeader } from '../../components/layout/DetailHeader';
+import { StackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { chooseOption } from '../../components/sheets/chooseOption';
-import { requestConfirmation } from '../../components/sheets/showDialog';
-import type { Recipe } from '../../domain/recipe';
 import { useOperation } from '../../hooks/useOperation';
 import { useRecipe } from '../../hooks/useRecipes';
 import type { RootScreenProps } from '../../navigation/types';
 import { deleteRecipe } from '../../operations/recipeOperations';
-import { showSuccess } from '../../stores/snackbarStore';
 import { RecipeContent } from './RecipeContent';
-
-async function confirmRecipeDeletion({ name }: Recipe): Promise<boolean> {
-  const action = await chooseOption({
-    title: 'Recipe options',
-    options: [{ value: 'delete', label: 'Delete recipe', icon: 'trash-outline', tone: 'error' }],
-  });
-  if (action !== 'delete') {
-    return false;
-  }
-  return requestConfirmation({
-    title: 'Delete this recipe?',
-    message: `This deletes ${name} and cannot be undone. Stages that used it keep their paints and ratio.`,
-    confirmLabel: 'Delete',
-    isDestructive: true,
-  });
-}
 
 export function RecipeDetailScreen({
   navigation,
@@ -36,17 +17,6 @@ export function RecipeDetailScreen({
   const { recipeId } = route.params;
   const recipe = useRecipe(recipeId);
   const runDeleteRecipe = useOperation(deleteRecipe);
-
-  async function handleMenu(): Promise<void> {
-    if (!recipe || !(await confirmRecipeDeletion(recipe))) {
-      return;
-    }
-    const { isSuccess } = await runDeleteRecipe(recipeId);
-    if (isSuccess) {
-      navigation.goBack();
-      showSuccess(`${recipe.name} deleted`);
-    }
-  }
 
   if (!recipe) {
     return (
@@ -62,14 +32,16 @@ export function RecipeDetailScreen({
   return (
     <Screen
       header={
-        <StackHeader title="Recipe">
-          <HeaderButton
-            icon="create-outline"
-            label="Edit recipe"
-            onPress={() => navigation.navigate('RecipeForm', { recipeId })}
-          />
-          <HeaderButton icon="ellipsis-horizontal" label="More options" onPress={handleMenu} />
-        </StackHeader>
+        <DetailHeader
+          title="Recipe"
+          onEdit={() => navigation.navigate('RecipeForm', { recipeId })}
+          deleteAction={{
+            recordNoun: 'recipe',
+            recordName: recipe.name,
+            message: `This deletes ${recipe.name} and cannot be undone. Stages that used it keep their paints and ratio.`,
+            onDelete: () => runDeleteRecipe(recipeId),
+          }}
+        />
       }
       footer={
         <Button

@@ -87,8 +87,8 @@ export function StageFormScreen({ navigation, route }: RootScreenProps<'StageFor
       deleteAction={
         stageId
           ? {
-              label: 'Delete stage',
-              title: 'Delete this stage?',
+              recordNoun: 'stage',
+              recordName: 'Stage',
               message: 'Its note and photos are deleted too. This cannot be undone.',
               onDelete: () => runDeleteStage(stageId),
             }
