@@ -14,10 +14,10 @@ const FIELD_NAMES = ['format', 'schemaVersion', 'exportedAt', 'settings', ...TAB
 const MAX_DEPTH = 64;
 
 /**
- * Without a buffer, each escape sequence costs an array element and a call of Expo's TextDecoder,
- * which is JavaScript. Some writers escape every "/" of base64.
+ * Holds a typical image, which is then decoded in one call. Without a buffer, each escape sequence
+ * costs a call of Expo's TextDecoder, which is JavaScript, and some writers escape every "/".
  */
-const STRING_BUFFER_BYTES = 64 * 1024;
+const STRING_BUFFER_BYTES = 1024 * 1024;
 
 /** The known top-level fields except `images`, not yet validated. */
 export type BackupFields = Record<string, unknown>;

@@ -14,13 +14,21 @@ interface ReadOptions {
   onImage: (photoId: string, base64: string) => void;
 }
 
+/** Returns `text` padded and without whitespace. Text that is already so is not encoded again. */
+function normalizeBase64(text: string): string {
+  const bytes = atob(text);
+  const paddingLength = text.slice(-2).replace(/[^=]/g, '').length;
+  const isNormalized = bytes.length + paddingLength === (text.length / 4) * 3;
+  return isNormalized ? text : btoa(bytes);
+}
+
 /** Returns null unless `value` is a JPEG in base64. Line breaks and missing padding are allowed. */
 function parseImage(value: unknown): string | null {
   if (typeof value !== 'string') {
     return null;
   }
   try {
-    const base64 = btoa(atob(value));
+    const base64 = normalizeBase64(value);
     return isJpegBase64(base64) ? base64 : null;
   } catch {
     // atob throws for a character outside the base64 alphabet.
