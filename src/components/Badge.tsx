@@ -16,7 +16,12 @@ export function Badge({ label, tone }: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: colors[container] }]}>
       <View style={[styles.dot, { backgroundColor: colors[content] }]} />
-      <AppText variant="badge" color={content} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <AppText
+        variant="badge"
+        color={content}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -28,9 +33,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
+    maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radius.full,
   },
   dot: { width: 6, height: 6, borderRadius: radius.full },
+  label: { flexShrink: 1 },
 });

@@ -61,12 +61,10 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,

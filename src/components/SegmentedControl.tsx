@@ -57,9 +57,14 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.control },
-  touchTarget: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: INDICATOR_INSET },
+  touchTarget: {
+    flex: 1,
+    flexDirection: 'row',
+    minHeight: MIN_TOUCH_SIZE,
+    padding: INDICATOR_INSET,
+  },
   segment: {
-    flexGrow: 1,
+    flex: 1,
     justifyContent: 'center',
     paddingVertical: spacing.xs,
     borderRadius: radius.control - INDICATOR_INSET,

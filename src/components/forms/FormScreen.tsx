@@ -4,6 +4,7 @@ import { type FieldValues, useFormState, type UseFormReturn } from 'react-hook-f
 import { Keyboard } from 'react-native';
 import type { OperationResult } from '../../operations/operationContext';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { HeaderButton, StackHeader } from '../layout/Header';
 import { Screen } from '../layout/Screen';
 import { confirmAndDelete, type DeleteAction } from '../sheets/confirmAndDelete';
@@ -107,7 +108,7 @@ export function FormScreen<Values extends FieldValues, Input, Saved>({
         </StackHeader>
       }
       footer={
-        <>
+        <ButtonRow>
           {onAddAnother && (
             <Button
               label="Save and add another"
@@ -117,7 +118,7 @@ export function FormScreen<Values extends FieldValues, Input, Saved>({
             />
           )}
           <Button label={saveLabel} isDisabled={isBusy} onPress={() => submitForm(handleSaved)} />
-        </>
+        </ButtonRow>
       }
     >
       <FormScrollView key={addedRecordCount} invalidSubmitCount={invalidSubmitCount}>

@@ -12,7 +12,7 @@ import { Snackbar } from './Snackbar';
 interface ScreenProps {
   header: ReactNode;
   children?: ReactNode;
-  /** Buttons that stay above the home indicator and the keyboard. */
+  /** A `Button` or `ButtonRow` that stays above the home indicator and the keyboard. */
   footer?: ReactNode;
   /** Shows the round add button. */
   addAction?: { label: string; onPress: () => void };
@@ -77,9 +77,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     borderTopWidth: 1,

@@ -10,7 +10,7 @@ import { normalizeText } from '../../domain/textKeys';
 import { spacing } from '../../theme/metrics';
 import { showColumnGuide } from './columnGuide';
 
-/** A badge cannot wrap, so it omits a suffix such as "(dd/mm/yyyy)". */
+/** A badge stays short by omitting a suffix such as "(dd/mm/yyyy)". */
 const BRACKETED_SUFFIX_PATTERN = / ?[([].*/;
 
 interface ColumnsCardProps {

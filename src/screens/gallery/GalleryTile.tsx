@@ -27,7 +27,7 @@ export function GalleryTile({ kit, isFullWidth }: GalleryTileProps): ReactNode {
         fileUri={kit.cover?.fileUri ?? null}
         style={[styles.cover, isFullWidth && styles.fullWidthCover]}
       />
-      <AppText variant="bodyStrong" numberOfLines={2}>
+      <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
         {kit.name}
       </AppText>
       {caption !== '' && (
@@ -41,6 +41,8 @@ export function GalleryTile({ kit, isFullWidth }: GalleryTileProps): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { flex: 1 },
-  cover: { aspectRatio: 0.87, marginBottom: spacing.sm, borderRadius: radius.card },
+  cover: { aspectRatio: 0.87, borderRadius: radius.card },
   fullWidthCover: { aspectRatio: 1.12 },
+  // Yoga would subtract a margin on the cover from the size that aspectRatio gives it.
+  name: { marginTop: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { RowCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
@@ -55,7 +56,7 @@ export function KitDetailScreen({ navigation, route }: RootScreenProps<'KitDetai
         />
       }
       footer={
-        <>
+        <ButtonRow>
           {kit.status === 'completed' && (
             <Button
               label="Share card"
@@ -69,7 +70,7 @@ export function KitDetailScreen({ navigation, route }: RootScreenProps<'KitDetai
             icon="add"
             onPress={() => navigation.navigate('StageForm', { kitId })}
           />
-        </>
+        </ButtonRow>
       }
     >
       <ScreenList

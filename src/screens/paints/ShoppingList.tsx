@@ -2,6 +2,7 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListControls, ScreenList } from '../../components/layout/ScreenList';
@@ -54,10 +55,10 @@ export function ShoppingList({ onAddPaint }: { onAddPaint: () => void }): ReactN
   return (
     <>
       <ListControls>
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button label="Share list" icon="share-outline" variant="outlined" onPress={shareList} />
           <Button label="Copy" icon="copy-outline" variant="outlined" onPress={copyList} />
-        </View>
+        </ButtonRow>
       </ListControls>
       <ScreenList
         data={rows}
@@ -70,7 +71,6 @@ export function ShoppingList({ onAddPaint }: { onAddPaint: () => void }): ReactN
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   item: { gap: spacing.md },
   lastItemOfBrand: { paddingBottom: spacing.md },
 });

@@ -93,9 +93,9 @@ export function IngredientField({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  // No flexShrink: Yoga ignores the flexBasis of a row's only child that both grows and shrinks.
   paintButton: {
     flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
