@@ -26,10 +26,10 @@ it('hides the splash screen on request', () => {
   expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
 });
 
-it('opens the database file spruebook.db', async () => {
+it('opens a new connection to spruebook.db', async () => {
   await createDeviceServices().openSqliteConnection();
 
-  expect(openDatabaseAsync).toHaveBeenCalledWith('spruebook.db');
+  expect(openDatabaseAsync).toHaveBeenCalledWith('spruebook.db', { useNewConnection: true });
 });
 
 it('provides an inline date picker on iOS and a dialog on Android', () => {

@@ -33,7 +33,9 @@ export function createDeviceServices(): PlatformServices {
       Platform.OS === 'ios'
         ? { presentation: 'inline', Component: InlineDatePicker }
         : { presentation: 'dialog', Component: DialogDatePicker },
-    openSqliteConnection: () => openDatabaseAsync(DATABASE_NAME),
+    // The app opens the database again after Android recreates its activity. By default both handles
+    // share one native connection, which closes when the first handle is garbage-collected.
+    openSqliteConnection: () => openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }),
     encodeJpeg,
     captureView,
     pickDocument,

@@ -9,6 +9,12 @@ it('returns the currency symbol of the first locale', () => {
   expect(getRegionCurrencySymbol()).toBe('¥');
 });
 
+it('converts the full-width yen sign of the Japanese locale', () => {
+  getLocales.mockReturnValue([{ currencySymbol: '￥' }]);
+
+  expect(getRegionCurrencySymbol()).toBe('¥');
+});
+
 it.each([null, '¤'])('returns null when the locale reports %p', (currencySymbol) => {
   getLocales.mockReturnValue([{ currencySymbol }]);
 

@@ -5,5 +5,9 @@ const UNKNOWN_CURRENCY_SYMBOL = '¤';
 
 export function getRegionCurrencySymbol(): string | null {
   const { currencySymbol } = getLocales()[0];
-  return currencySymbol === UNKNOWN_CURRENCY_SYMBOL ? null : currencySymbol;
+  if (!currencySymbol || currencySymbol === UNKNOWN_CURRENCY_SYMBOL) {
+    return null;
+  }
+  // The Japanese locale has the full-width "￥", which would not match "¥" in the list of symbols.
+  return currencySymbol.normalize('NFKC');
 }
