@@ -19,6 +19,10 @@ describe('search', () => {
     ['∀', '∀ Kestrel'],
     ['ν', 'Hi-ν Kestrel'],
     ['los', 'Łoś'],
+    ['ＲＸー７８', 'RX-78-2'],
+    ['rx78', 'ＲＸ−７８'],
+    ['ハヤブサ〜改〜', 'ハヤブサ～改～'],
+    ['Σ', 'HiΣ'],
     ["o'brien; --", "O'Brien"],
   ])('finds "%s" in "%s"', async (query, name) => {
     expect(await listKitNames([{ name }, { name: 'Zzz' }], { query })).toEqual([name]);
@@ -26,6 +30,7 @@ describe('search', () => {
 
   it.each([
     ['カン', 'ガン'],
+    ['ビル', 'ビール'],
     ['halberd zero', 'Halberd Custom'],
     ['%', '100% Kestrel'],
     ['k_strel', 'Kestrel'],

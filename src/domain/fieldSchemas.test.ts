@@ -18,6 +18,7 @@ const SCHEMAS = {
 
 it.each([
   ['kitName', '  Kestrel\uFEFF Mk-II ', 'Kestrel Mk-II'],
+  ['stageNote', 'Primed\0 twice', 'Primed twice'],
   ['price', '', null],
   ['price', '0', 0],
   ['price', '99,999,999', 9_999_999_900],
@@ -29,7 +30,7 @@ it.each([
   ['thinnerPercent', '300 %', 300],
   ['swatchHex', '1d3f8a', '#1D3F8A'],
   ['swatchHex', '#2a2', '#22AA22'],
-])('%s converts "%s" to %p', (schemaName, text, expectedValue) => {
+])('%s converts %j to %p', (schemaName, text, expectedValue) => {
   expect(SCHEMAS[schemaName].parse(text)).toBe(expectedValue);
 });
 

@@ -12,8 +12,8 @@ export const MIN_PARTS = 0.1;
 export const MAX_PARTS = 100;
 export const MAX_THINNER_PERCENT = 300;
 
-/** Trims typed text and removes U+FEFF, which pasted text can contain and JSON parsers can drop. */
-export const textSchema = z.string().overwrite((text) => text.replace(/\uFEFF/g, '').trim());
+/** Trims text. Removes NUL, at which SQLite truncates, and U+FEFF, which JSON parsers can drop. */
+export const textSchema = z.string().overwrite((text) => text.replace(/[\0\uFEFF]/g, '').trim());
 
 export const optionalTextSchema = textSchema.transform((text) => text || null);
 

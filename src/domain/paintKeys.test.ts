@@ -9,6 +9,7 @@ describe('createPaintDuplicateKey', () => {
     { first: ['X', 'C1', 'White'], second: ['x', 'c 1', 'Snow'] },
     { first: ['Kumo', 'XF-1', ''], second: ['Kumo', 'xf1', ''] },
     { first: ['Kumo', 'XF-1', ''], second: ['Kumo', 'XF-01', ''] },
+    { first: ['Kumo', 'XF-1', ''], second: ['Kumo', 'ＸＦー１', ''] },
     { first: ['Kumo', null, 'Rust'], second: ['Kumo', '', 'RUST'] },
   ])('matches $first with $second', ({ first, second }) => {
     expect(createDuplicateKey(first)).toBe(createDuplicateKey(second));

@@ -1,5 +1,5 @@
-/** Latin letters that Unicode normalization does not decompose into a base letter and an accent. */
-const LATIN_REPLACEMENTS: Record<string, string> = {
+/** Lowercase letters that Unicode normalization does not reduce to their base letter. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
   æ: 'ae',
   đ: 'd',
   ı: 'i',
@@ -7,17 +7,22 @@ const LATIN_REPLACEMENTS: Record<string, string> = {
   ø: 'o',
   œ: 'oe',
   ß: 'ss',
+  ς: 'σ',
 };
 
-const SEPARATOR_PATTERN = /[\s\p{P}\p{Cc}\p{Cf}]+/gu;
+/** Includes the minus sign and the tilde, which Japanese keyboards type for a dash. */
+const SEPARATOR_PATTERN = /[\s\p{P}\p{Cc}\p{Cf}−~]+/gu;
+/** In Japanese input the hyphen key types the long vowel mark, which is a letter only after kana. */
+const TYPED_HYPHEN_PATTERN = /([a-z\d])ー/g;
 
 /** Folds case, character width and Latin accents. Kana voicing marks and symbols are kept. */
 function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[æđıłøœß]/g, (letter) => LATIN_REPLACEMENTS[letter] ?? letter)
+    .replace(/[æđıłøœßς]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
     .replace(/([a-z ])[\u0300-\u036f]+/g, '$1')
+    .replace(TYPED_HYPHEN_PATTERN, '$1-')
     .normalize('NFC');
 }
 
