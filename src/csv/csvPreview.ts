@@ -36,7 +36,8 @@ export interface CsvPreview<CsvRecord> {
   unreadableRows: UnreadableRow[];
 }
 
-const TOTAL_ROW_PATTERN = /^(?:(?:grand |sub-?)?totals?|sum|合計):?$/i;
+const TOTAL_ROW_PATTERN =
+  /^(?:(?:grand |sub-?)?totals?|sum|合計)(?: (?:spent|paid|cost|price|value|kits|paints|\(.*\)))?:?$/i;
 
 /** Converts each row with `readRecord`. A row for which it throws `CsvRowError` is unreadable. */
 export function readEntries<Field extends string, CsvRecord>(

@@ -6,6 +6,8 @@ export const parseKitStatus = createKeywordParser<KitStatus>({
     'new',
     'sealed',
     'unbuilt',
+    'unassembled',
+    'unstarted',
     'not built',
     'not started',
     'backlog',
@@ -14,6 +16,7 @@ export const parseKitStatus = createKeywordParser<KitStatus>({
     'in box',
     'boxed',
     'NIB',
+    'new in box',
     'owned',
     'to build',
     '未開封',
@@ -21,7 +24,7 @@ export const parseKitStatus = createKeywordParser<KitStatus>({
     '積み',
   ],
   in_progress: ['WIP', 'work in progress', 'started', 'building', 'painting', '製作中', '制作中'],
-  completed: ['complete', 'built', 'done', 'finished', '完成'],
+  completed: ['complete', 'built', 'assembled', 'done', 'finished', '完成'],
   on_hold: ['hold', 'paused', 'shelved', 'stalled', '中断', '保留'],
 });
 
@@ -57,6 +60,8 @@ const GRADE_WORD_PATTERN = new RegExp(`\\b(?:${GRADE_WORDS.join('|')})\\b`, 'i')
 /** Designations that start with a grade word, such as "Sd.Kfz. 251", "MG 42" and "RG-31". */
 const DESIGNATION_PATTERN =
   /\b(?:sd[. ]{0,2}(?:kfz|ah)|mg[. ]{1,2}(?:08|15|34|42|81|131|151)\b|[a-z]{2}-\d)/gi;
+/** A scale or an underscore, which can adjoin a grade word without a word boundary: "HG1/144". */
+const WORD_SEPARATOR_PATTERN = /1\/\d+|_/g;
 
 /** Gives a known grade its usual spelling. Other text is a custom grade. */
 export function normalizeGrade(text: string): string {
@@ -65,7 +70,10 @@ export function normalizeGrade(text: string): string {
 
 /** Returns the grade of the first grade word in `name`, or an empty string. */
 export function findGradeInName(name: string): string {
-  const searchedText = name.normalize('NFKC').replace(DESIGNATION_PATTERN, '');
+  const searchedText = name
+    .normalize('NFKC')
+    .replace(WORD_SEPARATOR_PATTERN, ' ')
+    .replace(DESIGNATION_PATTERN, '');
   const gradeWord = GRADE_WORD_PATTERN.exec(searchedText)?.[0] ?? '';
   return parseProductLineGrade(gradeWord) ?? normalizeGrade(gradeWord);
 }

@@ -21,6 +21,7 @@ function getRowNumbers(rows) {
 describe('fields', () => {
   it.each([
     [{ Name: 'Kestrel\u00A0 Mk\nII' }, { name: 'Kestrel Mk II' }],
+    [{ Name: 'Total Eclipse Kestrel' }, { name: 'Total Eclipse Kestrel' }],
     [{ Grade: 'master grade' }, { grade: 'MG' }],
     [{ Grade: 'HGUC' }, { grade: 'HGUC' }],
     [{ Name: 'HG Kestrel', Grade: 'RG' }, { grade: 'RG' }],
@@ -32,6 +33,7 @@ describe('fields', () => {
     [{ Price: 'n/a' }, { priceMinor: null }],
     [{ Date: '0000-00-00' }, { purchaseDate: null, notes: '' }],
     [{ Status: 'ON-HOLD' }, { status: 'on_hold' }],
+    [{ Status: 'Unassembled' }, { status: 'unopened' }],
     [{ Status: '' }, { status: null }],
     [{ Built: 'yes' }, { status: 'completed', completedDate: null }],
     [{ Built: 'FALSE' }, { status: null }],
@@ -57,6 +59,10 @@ describe('fields', () => {
     ['Kestrel (mg)', 'MG'],
     ['1/144 HGUC Kestrel', 'HG'],
     ['ＲＧハヤブサ改', 'RG'],
+    ['HGUC1/144 Kestrel', 'HG'],
+    ['1/100MG Kestrel', 'MG'],
+    ['RG-1/144 Kestrel', 'RG'],
+    ['HG_Kestrel', 'HG'],
     ['Perfect Grade Kestrel', 'PG'],
     ['RE/100 Kestrel', 'RE/100'],
     ['MGEX Kestrel', 'MGEX'],
@@ -73,6 +79,11 @@ describe('notes', () => {
   it.each([
     ['an unrecognized column', { Shelf: 'B2', Box: '', Notes: 'a\nb' }, 'a\nb\nShelf: B2'],
     ['a column without a header', { '': 'signed' }, 'Column 2: signed'],
+    [
+      'whole characters of a truncated header',
+      { [`a${'🎨'.repeat(60)}`]: 'B2' },
+      `a${'🎨'.repeat(59)}…: B2`,
+    ],
     ['a price in another currency', { Price: '€20' }, 'Price: €20'],
     ['a date without a day', { Bought: 'March 2024' }, 'Bought: March 2024'],
     [
@@ -89,6 +100,8 @@ describe('unreadable rows', () => {
   it.each([
     [{ Name: 'x'.repeat(121) }, 'The name is over 120 characters.'],
     [{ Name: 'Total', Price: '90' }, 'This looks like a row of totals.'],
+    [{ Name: 'Total spent:', Price: '90' }, 'This looks like a row of totals.'],
+    [{ Name: 'TOTAL (3 kits)', Price: '90' }, 'This looks like a row of totals.'],
     [{ Cost: '-5' }, 'Cost “-5” is not an amount like 2500 or 24.99.'],
     [{ Price: '100000000' }, 'Price “100000000” is over 99,999,999.'],
     [{ Date: '31/02/2026' }, 'Date “31/02/2026” is not a date like 2026-03-24.'],

@@ -27,6 +27,13 @@ it.each([
     { Name: 'Rust', Color: 'Brown' },
     { name: 'Rust', notes: 'Color: Brown' },
   ],
+  [
+    { Code: '', 'Color code': 'XF-1' },
+    { code: 'XF-1', notes: '' },
+  ],
+  [{ 'Color code': '#6b3b2a' }, { code: 'L-05', swatchHex: '#6B3B2A', notes: '' }],
+  [{ Name: 'n/a' }, { name: '' }],
+  [{ Stock: 'no' }, { ownedCount: 0 }],
   [{ RGB: '29, 63, 138' }, { swatchHex: '#1D3F8A' }],
   [{ Type: 'Primer' }, { type: 'other', hasUnknownKeyword: true, notes: 'Type: Primer' }],
   [{ Finish: 'Neon' }, { finish: 'gloss', hasUnknownKeyword: true, notes: 'Finish: Neon' }],
@@ -70,6 +77,12 @@ it.each([
   [{ Code: 'C1', Wishlist: 'maybe' }, 'Wishlist “maybe” is not yes or no.'],
 ])('reports %j', (cellsByHeader, expectedCause) => {
   expect(parseRows([cellsByHeader]).unreadableRows).toMatchObject([{ cause: expectedCause }]);
+});
+
+it('reads a hex in the only code column as the swatch', () => {
+  const { newEntries } = parseRows([{ Name: 'Rust', 'Colour code': '#6B3B2A' }]);
+
+  expect(newEntries[0].record).toMatchObject({ code: null, swatchHex: '#6B3B2A' });
 });
 
 it('gives a brand its spelling in the cabinet', () => {

@@ -1,12 +1,16 @@
 import type { CsvFormat } from './csvColumns';
 import { KIT_CSV_FORMAT } from './kitFormat';
 
-/** `color` holds a name or a hex, and `quantity` holds a remaining level or a bottle count. */
+/**
+ * `color` holds a name or a hex, `colorCode` holds a code or a hex, and `quantity` holds a
+ * remaining level or an owned count.
+ */
 export type PaintField =
   | 'brand'
   | 'code'
   | 'name'
   | 'color'
+  | 'colorCode'
   | 'type'
   | 'finish'
   | 'hex'
@@ -17,14 +21,13 @@ export type PaintField =
   | 'notes';
 
 export const PAINT_CSV_FORMAT: CsvFormat<PaintField> = {
-  titleFields: ['name', 'color', 'code'],
+  titleFields: ['name', 'color', 'code', 'colorCode'],
   headersByField: {
     name: ['Colour name', 'Name', 'Paint name', 'Paint', 'Title', 'Product name', '色名', '名前'],
     code: [
       'Code',
       'Product code',
       'Paint code',
-      'Colour code',
       'Paint number',
       'Reference',
       'Ref',
@@ -36,6 +39,7 @@ export const PAINT_CSV_FORMAT: CsvFormat<PaintField> = {
     ],
     brand: ['Brand', 'Manufacturer', 'Maker', 'Make', 'Company', 'メーカー', 'ブランド'],
     color: ['Colour'],
+    colorCode: ['Colour code'],
     type: ['Type', 'Paint type', 'Medium', '種類'],
     finish: ['Finish', 'Sheen', '光沢'],
     hex: [

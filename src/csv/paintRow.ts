@@ -25,8 +25,10 @@ const DEFAULT_SWATCH_HEX = '#808080';
 
 /** Without "#", a hex needs a digit, since a name such as "Facade" is made of hex letters too. */
 const HEX_CELL_PATTERN = /^(?:#[\da-f]{3}|(?:#|(?=.*\d))[\da-f]{6})$/i;
+/** A product code such as "AB1234" can be made of hex digits, so only "#" marks a hex. */
+const HEX_CODE_PATTERN = /^#[\da-f]{6}$/i;
 /** A larger quantity could as well be millilitres or a percentage. */
-const BOTTLE_COUNT_PATTERN = /^\d(?:[.,]0+)?$/;
+const OWNED_COUNT_PATTERN = /^\d(?:[.,]0+)?$/;
 
 /** Returns `field`, or `fallbackField` if only that is filled. An unused fallback goes into notes. */
 function selectField(row: PaintRow, field: PaintField, fallbackField: PaintField): PaintField {
@@ -71,14 +73,16 @@ function parseOwnedCount(text: string): number | null {
 }
 
 function readStock(row: PaintRow): Pick<CsvPaint, 'quantity' | 'ownedCount' | 'wishlist'> {
-  const isBottleCount = BOTTLE_COUNT_PATTERN.test(row.getText('quantity').normalize('NFKC'));
+  const quantityText = row.getText('quantity').normalize('NFKC');
+  const isOwnedCount =
+    OWNED_COUNT_PATTERN.test(quantityText) || parseBoolean(quantityText) !== null;
   const quantity = row.parseCell(
-    isBottleCount ? 'remaining' : selectField(row, 'remaining', 'quantity'),
+    isOwnedCount ? 'remaining' : selectField(row, 'remaining', 'quantity'),
     parsePaintQuantity,
     'is not Full, Half, Low, Empty or a percentage.',
   );
   const ownedCount = row.parseCell(
-    isBottleCount ? selectField(row, 'ownedCount', 'quantity') : 'ownedCount',
+    isOwnedCount ? selectField(row, 'ownedCount', 'quantity') : 'ownedCount',
     parseOwnedCount,
     `is not a number from 0 to ${MAX_OWNED_COUNT}.`,
   );
@@ -90,11 +94,15 @@ function readStock(row: PaintRow): Pick<CsvPaint, 'quantity' | 'ownedCount' | 'w
 
 export function readPaintRow(row: PaintRow): CsvPaint {
   const isColorHex = HEX_CELL_PATTERN.test(row.getText('color'));
-  const name = row.getText(isColorHex ? 'name' : selectField(row, 'name', 'color'));
-  const code = row.getOptionalText('code') || null;
+  const isColorCodeHex = HEX_CODE_PATTERN.test(row.getText('colorCode'));
+  const name = row.getOptionalText(isColorHex ? 'name' : selectField(row, 'name', 'color'));
+  const code =
+    row.getOptionalText(isColorCodeHex ? 'code' : selectField(row, 'code', 'colorCode')) || null;
   if (!hasPaintTitle({ code, name })) {
     throw new CsvRowError('The colour name and the code are both missing.');
   }
+  const hexField = isColorHex ? selectField(row, 'hex', 'color') : 'hex';
+  const swatchField = isColorCodeHex ? selectField(row, hexField, 'colorCode') : hexField;
   const type = readKeyword(row, 'type', parsePaintType);
   const finish = readKeyword(row, 'finish', parsePaintFinish);
   return {
@@ -104,7 +112,7 @@ export function readPaintRow(row: PaintRow): CsvPaint {
     type: type.keyword ?? 'other',
     finish: finish.keyword ?? 'gloss',
     hasUnknownKeyword: type.isUnknown || finish.isUnknown,
-    ...readSwatch(row, isColorHex ? selectField(row, 'hex', 'color') : 'hex', name),
+    ...readSwatch(row, swatchField, name),
     ...readStock(row),
     // Read last, because the readers above copy cells into the notes.
     notes: row.getNotes(),

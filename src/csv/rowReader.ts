@@ -4,10 +4,12 @@ import { CsvRowError } from './csvErrors';
 
 /** No number, date or keyword is longer. The limit bounds the work of the cell parsers. */
 const MAX_VALUE_LENGTH = 60;
+/** Counts code points, so that truncation never splits a surrogate pair. */
+const OVERLONG_TEXT_PATTERN = new RegExp(`^(.{${MAX_VALUE_LENGTH}}).+`, 'u');
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]*|#?n\/?a|null|nan|unknown|tbd)$/i;
 
 function truncateText(text: string): string {
-  return text.length > MAX_VALUE_LENGTH ? `${text.slice(0, MAX_VALUE_LENGTH)}…` : text;
+  return text.replace(OVERLONG_TEXT_PATTERN, '$1…');
 }
 
 export function formatColumnName(header: string, columnIndex: number): string {
