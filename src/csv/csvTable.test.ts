@@ -75,14 +75,14 @@ describe('columns', () => {
   });
 });
 
-describe('refusals', () => {
+describe('invalid files', () => {
   it.each([
     ['an empty file', '', 'no_rows'],
     ['a header alone', 'Name,Price\n,\n', 'no_rows'],
     ['a file without a name column', 'Grade,Price\nHG,10', 'no_header'],
     ['UTF-16 without a byte-order mark', 'N\0a\0m\0e\0\n\0K\0', 'not_utf8'],
     ['20,001 rows', `Name\n${'Kestrel\n'.repeat(20_001)}`, 'too_many_rows'],
-  ])('refuses %s', (_, text, expectedCode) => {
+  ])('rejects %s', (_, text, expectedCode) => {
     expect(() => parseTable(text)).toThrow(new CsvFileError(expectedCode));
   });
 

@@ -14,7 +14,7 @@ const SEPARATOR_HINT_PATTERN = /^"?sep=.?"?\n/i;
 /** Matches an empty cell, a horizontal rule or a code fence. */
 const BLANK_CELL_PATTERN = /^[\s`=_-]*$/;
 
-export interface CsvRow {
+interface CsvRow {
   /** As a spreadsheet shows it: blank rows count, and line breaks inside a cell do not. */
   rowNumber: number;
   cells: string[];

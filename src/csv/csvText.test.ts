@@ -17,7 +17,7 @@ it.each([
   ['Windows-1252', Buffer.from('Name\nKämpe', 'latin1')],
   ['UTF-16', Buffer.from('\uFEFFName\nKestrel', 'utf16le')],
   ['a workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
-])('refuses %s', async (_, bytes) => {
+])('rejects %s', async (_, bytes) => {
   const services = await createTestServices();
 
   const textPromise = readCsvText(services, queuePickedDocument(services, bytes));
@@ -29,7 +29,7 @@ describe.each([
   ['reported', OVERSIZE_BYTES.length],
   ['unknown', null],
 ])('a file over 10 MB whose size is %s', (_, sizeBytes) => {
-  async function refuseDocument({ isTemporaryCopy }) {
+  async function readOversizeDocument({ isTemporaryCopy }) {
     const services = await createTestServices();
     const pickedDocument = queuePickedDocument(services, OVERSIZE_BYTES, { isTemporaryCopy });
     await expect(readCsvText(services, { ...pickedDocument, sizeBytes })).rejects.toThrow(
@@ -39,13 +39,13 @@ describe.each([
   }
 
   it('leaves no temporary copy', async () => {
-    const { remainingUris } = await refuseDocument({ isTemporaryCopy: true });
+    const { remainingUris } = await readOversizeDocument({ isTemporaryCopy: true });
 
     expect(remainingUris).toEqual([]);
   });
 
   it('keeps the original', async () => {
-    const { pickedUri, remainingUris } = await refuseDocument({ isTemporaryCopy: false });
+    const { pickedUri, remainingUris } = await readOversizeDocument({ isTemporaryCopy: false });
 
     expect(remainingUris).toEqual([pickedUri]);
   });

@@ -5,7 +5,7 @@ import { CsvFileError } from './csvErrors';
 export const MAX_CSV_MEGABYTES = 10;
 const MAX_CSV_BYTES = MAX_CSV_MEGABYTES * 1_000_000;
 
-export function decodeCsvText(bytes: Uint8Array): string {
+function decodeCsvText(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {

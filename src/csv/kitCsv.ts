@@ -1,4 +1,5 @@
 import type { KitIdentity } from '../database/identityRepository';
+import { sumNumbers } from '../domain/ratio';
 import { type CsvDate, type DateOrder, detectDateOrder } from './csvDates';
 import { CsvFileError } from './csvErrors';
 import { type CsvPreview, readEntries, summarizeColumns } from './csvPreview';
@@ -31,7 +32,7 @@ export function parseKitCsv(
   }));
 
   // A quantity stands for repeated rows, so it counts toward the row limit.
-  const kitCount = rowEntries.reduce((count, { record }) => count + record.copyCount, 0);
+  const kitCount = sumNumbers(rowEntries.map(({ record }) => record.copyCount));
   if (kitCount > MAX_CSV_ROW_COUNT) {
     throw new CsvFileError('too_many_rows');
   }

@@ -34,7 +34,7 @@ function readName(row: KitRow): string {
 }
 
 /** A Started or Completed column holds dates, or check marks such as "yes" and "no". */
-function hasMilestone(row: KitRow, field: 'started' | 'completed'): boolean {
+function hasDateOrCheckMark(row: KitRow, field: 'started' | 'completed'): boolean {
   const text = row.getOptionalText(field);
   return text !== '' && !isZeroDate(text) && parseBoolean(text) !== false;
 }
@@ -48,10 +48,10 @@ function readStatus(row: KitRow): KitStatus | null {
   if (status) {
     return status;
   }
-  if (hasMilestone(row, 'completed')) {
+  if (hasDateOrCheckMark(row, 'completed')) {
     return 'completed';
   }
-  return hasMilestone(row, 'started') ? 'in_progress' : null;
+  return hasDateOrCheckMark(row, 'started') ? 'in_progress' : null;
 }
 
 /** A check mark or a date without a day goes into notes, because no day is ever invented. */
@@ -69,7 +69,7 @@ function readDate(row: KitRow, field: KitField): CsvDate | null {
 
 /** Only a Completed kit stores a completed date. */
 function readCompletedDate(row: KitRow, status: KitStatus | null): CsvDate | null {
-  if (status !== 'completed' && hasMilestone(row, 'completed')) {
+  if (status !== 'completed' && hasDateOrCheckMark(row, 'completed')) {
     row.copyToNotes('completed');
     return null;
   }

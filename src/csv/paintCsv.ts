@@ -1,5 +1,5 @@
 import type { PaintTypeKey } from '../database/identityRepository';
-import { createBrandKey, createPaintDuplicateKey } from '../domain/paintKeys';
+import { createBrandResolver, createPaintDuplicateKey } from '../domain/paintKeys';
 import { type CsvPreview, readEntries, summarizeColumns } from './csvPreview';
 import { parseCsvTable } from './csvTable';
 import { PAINT_CSV_FORMAT } from './paintFormat';
@@ -12,17 +12,6 @@ export interface PaintCsvPreview extends CsvPreview<CsvPaint> {
 /** One maker sells acrylic and enamel under one code, so the type is part of the key. */
 function createImportKey({ type, duplicateKey }: PaintTypeKey): string {
   return `${type} ${duplicateKey}`;
-}
-
-/** Returns a function that gives each brand its spelling in `brands`, or else its first spelling. */
-function createBrandResolver(brands: string[]): (brand: string) => string {
-  const brandsByKey = new Map(brands.map((brand) => [createBrandKey(brand), brand]));
-  return (brand) => {
-    const brandKey = createBrandKey(brand);
-    const resolvedBrand = brandsByKey.get(brandKey) ?? brand;
-    brandsByKey.set(brandKey, resolvedBrand);
-    return resolvedBrand;
-  };
 }
 
 /** Throws a `CsvFileError` if the file as a whole is unusable. */

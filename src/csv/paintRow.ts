@@ -1,6 +1,11 @@
 import { parseCount } from '../domain/decimal';
 import { hasPaintTitle } from '../domain/fieldSchemas';
-import { getPresetOwnedCount, MAX_OWNED_COUNT, type PaintInput } from '../domain/paintForm';
+import {
+  DEFAULT_SWATCH_HEX,
+  getPresetOwnedCount,
+  MAX_OWNED_COUNT,
+  type PaintInput,
+} from '../domain/paintForm';
 import { parseBoolean } from './cellParsers';
 import { CsvRowError } from './csvErrors';
 import {
@@ -20,8 +25,6 @@ export interface CsvPaint extends PaintInput {
 }
 
 type PaintRow = RowReader<PaintField>;
-
-const DEFAULT_SWATCH_HEX = '#808080';
 
 /** Without "#", a hex needs a digit, since a name such as "Facade" is made of hex letters too. */
 const HEX_CELL_PATTERN = /^(?:#[\da-f]{3}|(?:#|(?=.*\d))[\da-f]{6})$/i;

@@ -1,3 +1,4 @@
+import { sumNumbers } from '../domain/ratio';
 import { type CsvDate, isAmbiguousDate } from './csvDates';
 import { listKitDates } from './kitCsv';
 import type { CsvKit } from './kitRow';
@@ -14,7 +15,7 @@ interface KitSummary {
 
 export function summarizeKits(kits: CsvKit[]): KitSummary {
   return {
-    totalPriceMinor: kits.reduce((total, kit) => total + (kit.priceMinor ?? 0), 0),
+    totalPriceMinor: sumNumbers(kits.map((kit) => kit.priceMinor ?? 0)),
     missingPriceCount: kits.filter((kit) => kit.priceMinor === null).length,
     missingStatusCount: kits.filter((kit) => kit.status === null).length,
     foreignCurrencies: [...new Set(kits.flatMap((kit) => kit.foreignCurrency ?? []))],

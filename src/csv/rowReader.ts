@@ -40,17 +40,17 @@ export class RowReader<Field extends string> {
     return PLACEHOLDER_PATTERN.test(text) ? '' : text;
   }
 
-  /** Returns null for an empty cell. Throws a `CsvRowError` with `reason` if `parse` gives null. */
+  /** Returns null for an empty cell. Throws a `CsvRowError` with `reason` if `parseText` gives null. */
   parseCell<Value>(
     field: Field,
-    parse: (text: string) => Value | null,
+    parseText: (text: string) => Value | null,
     reason: string,
   ): Value | null {
     const text = this.getOptionalText(field);
     if (text === '') {
       return null;
     }
-    const value = text.length > MAX_VALUE_LENGTH ? null : parse(text);
+    const value = text.length > MAX_VALUE_LENGTH ? null : parseText(text);
     if (value === null) {
       throw this.createCellError(field, reason);
     }

@@ -17,16 +17,32 @@ it('finalizes a statement once after it executes', () => {
   expect(statement.finalizeSync).toHaveBeenCalledTimes(1);
 });
 
-it('keeps the execution error when finalizing fails too', () => {
-  const statement = createMockStatement();
-  statement.executeForRawResultSync.mockImplementation(() => {
-    throw new Error('execution failed');
-  });
-  statement.finalizeSync.mockImplementation(() => {
-    throw new Error('finalization failed');
-  });
-  const database = createDatabase({ prepareSync: () => statement });
+describe('when both execution and finalization fail', () => {
+  let statement;
 
-  expect(() => database.delete(kits).run()).toThrow('execution failed');
-  expect(statement.finalizeSync).toHaveBeenCalledTimes(1);
+  beforeEach(() => {
+    statement = createMockStatement();
+    statement.executeForRawResultSync.mockImplementation(() => {
+      throw new Error('execution failed');
+    });
+    statement.finalizeSync.mockImplementation(() => {
+      throw new Error('finalization failed');
+    });
+  });
+
+  function deleteKits() {
+    createDatabase({ prepareSync: () => statement })
+      .delete(kits)
+      .run();
+  }
+
+  it('throws the execution error', () => {
+    expect(deleteKits).toThrow('execution failed');
+  });
+
+  it('finalizes the statement once', () => {
+    expect(deleteKits).toThrow();
+
+    expect(statement.finalizeSync).toHaveBeenCalledTimes(1);
+  });
 });

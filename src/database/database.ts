@@ -51,9 +51,9 @@ export function executeStatement(
 export function createDatabase(connection: SqliteConnection): Database & ExpoSQLiteDatabase {
   const client = {
     prepareSync(source: string): Record<string, (parameters: SqliteValue[]) => SqliteExecution> {
-      const execute = (parameters: SqliteValue[]): SqliteExecution =>
+      const executeSource = (parameters: SqliteValue[]): SqliteExecution =>
         executeStatement(connection, source, parameters);
-      return { executeSync: execute, executeForRawResultSync: execute };
+      return { executeSync: executeSource, executeForRawResultSync: executeSource };
     },
   };
   // The driver's parameter type is the whole SQLiteDatabase class, but it calls only prepareSync.

@@ -1,8 +1,8 @@
-import { and, count, desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, ne } from 'drizzle-orm';
 import type { KitWithCover } from '../domain/kit';
 import type { Database } from './database';
 import { selectKits } from './kitRepository';
-import { createSearchCondition, getRowId, type Page } from './queryHelpers';
+import { countRows, createSearchCondition, getRowId, type Page } from './queryHelpers';
 import { kits } from './schema';
 
 /**
@@ -15,8 +15,7 @@ export function listKitOptions(database: Database, query: string, page: Page): K
   const sortExpressions = [desc(kits.createdAt), desc(getRowId(kits))];
 
   const activeKits = selectKits(database, { condition: activeCondition, sortExpressions, page });
-  const activeCount =
-    database.select({ value: count() }).from(kits).where(activeCondition).get()?.value ?? 0;
+  const activeCount = countRows(database, kits, activeCondition);
   const otherKits = selectKits(database, {
     condition: and(ne(kits.status, 'in_progress'), searchCondition),
     sortExpressions,

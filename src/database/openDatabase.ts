@@ -36,12 +36,12 @@ export async function openDatabase(
   const connection = await services.openSqliteConnection();
   try {
     const database = createDatabase(connection);
-    const initialSchemaCookie = readPragma(connection, 'schema_version');
+    const initialSchemaVersion = readPragma(connection, 'schema_version');
     // With foreign keys on, a migration that rebuilds a parent table cascades into its children.
     connection.execSync('PRAGMA foreign_keys = OFF');
     await migrate(database, migrations);
     // The check scans every row, so it runs only on a launch that changed the schema.
-    if (readPragma(connection, 'schema_version') !== initialSchemaCookie) {
+    if (readPragma(connection, 'schema_version') !== initialSchemaVersion) {
       assertValidForeignKeys(connection);
     }
     enableForeignKeys(connection);

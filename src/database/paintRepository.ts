@@ -1,10 +1,10 @@
-import { and, asc, count, countDistinct, desc, eq, gt, max, min, ne, type SQL } from 'drizzle-orm';
+import { and, asc, countDistinct, desc, eq, gt, max, min, ne } from 'drizzle-orm';
 import type { Paint, PaintFilter, PaintStock, PaintUsage } from '../domain/paint';
 import { createBrandKey, createPaintDuplicateKey, type PaintIdentity } from '../domain/paintKeys';
 import type { Database } from './database';
 import { derivePaintKeys } from './derivedColumns';
 import { paintColumns } from './entityColumns';
-import { createSearchCondition, getRowId, type Page } from './queryHelpers';
+import { countRows, createSearchCondition, getRowId, type Page } from './queryHelpers';
 import { paints, recipeItems, stagePaints } from './schema';
 
 /** Orders by brand, then by natural code order. A paint that is not owned matches no quantity. */
@@ -32,9 +32,8 @@ export function getPaint(database: Database, paintId: string): Paint | null {
   return database.select(paintColumns).from(paints).where(eq(paints.id, paintId)).get() ?? null;
 }
 
-export function countPaints(database: Database, condition?: SQL): number {
-  const row = database.select({ paintCount: count() }).from(paints).where(condition).get();
-  return row?.paintCount ?? 0;
+export function countPaints(database: Database): number {
+  return countRows(database, paints);
 }
 
 /** Returns each brand once, last used first. An empty string stands for paints without a brand. */

@@ -1,4 +1,4 @@
-import { and, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, count, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { parseSearchTerms } from '../domain/textKeys';
 import type { Database } from './database';
@@ -23,6 +23,10 @@ export function createSearchCondition(searchKey: SQLiteColumn, query: string): S
 /** Insertion order. Every index ends in the rowid, so it breaks ties without a sort step. */
 export function getRowId(table: SQLiteTable): SQL<number> {
   return sql<number>`${table}.rowid`;
+}
+
+export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
+  return database.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
 }
 
 /** Builds the INSERT once and binds each row, which stays below SQLite's parameter limit. */

@@ -1,9 +1,9 @@
-import { count, eq, inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Recipe, RecipeDetails, RecipeItem } from '../domain/recipe';
 import type { Database } from './database';
 import { deriveRecipeKeys } from './derivedColumns';
 import { paintColumns, recipeColumns } from './entityColumns';
-import { createSearchCondition, getRowId, insertRows, type Page } from './queryHelpers';
+import { countRows, createSearchCondition, getRowId, insertRows, type Page } from './queryHelpers';
 import { paints, recipeItems, recipes } from './schema';
 
 function loadRecipeDetails(database: Database, rows: Recipe[]): RecipeDetails[] {
@@ -41,7 +41,7 @@ export function getRecipe(database: Database, recipeId: string): RecipeDetails |
 }
 
 export function countRecipes(database: Database): number {
-  return database.select({ recipeCount: count() }).from(recipes).get()?.recipeCount ?? 0;
+  return countRows(database, recipes);
 }
 
 export function upsertRecipe(database: Database, recipe: Recipe): void {

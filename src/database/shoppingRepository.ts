@@ -2,8 +2,7 @@ import { and, asc, count, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import type { ShoppingItem } from '../domain/shoppingList';
 import type { Database } from './database';
 import { paintColumns } from './entityColumns';
-import { countPaints } from './paintRepository';
-import { getRowId, type Page } from './queryHelpers';
+import { countRows, getRowId, type Page } from './queryHelpers';
 import { kits, paints, stagePaints, stages } from './schema';
 
 const SHOPPING_CONDITION = or(
@@ -36,7 +35,7 @@ export function listShoppingItems(database: Database, page: Page): ShoppingItem[
 }
 
 export function countShoppingItems(database: Database): number {
-  return countPaints(database, SHOPPING_CONDITION);
+  return countRows(database, paints, SHOPPING_CONDITION);
 }
 
 export function listAllShoppingItems(database: Database): ShoppingItem[] {

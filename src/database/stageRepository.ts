@@ -1,9 +1,9 @@
-import { count, desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import type { Stage, StageDetails, StagePaint } from '../domain/stage';
 import type { Database } from './database';
 import { paintColumns } from './entityColumns';
 import { listStagePhotos } from './photoRepository';
-import { getRowId, insertRows, type Page } from './queryHelpers';
+import { countRows, getRowId, insertRows, type Page } from './queryHelpers';
 import { kits, paints, photos, recipes, stagePaints, stages } from './schema';
 
 const NEWEST_FIRST = [desc(stages.date), desc(stages.createdAt), desc(getRowId(stages))];
@@ -63,17 +63,12 @@ export function listRecipeStages(database: Database, recipeId: string, page: Pag
     .all();
 }
 
-function countMatchingStages(database: Database, condition: SQL): number {
-  const row = database.select({ stageCount: count() }).from(stages).where(condition).get();
-  return row?.stageCount ?? 0;
-}
-
 export function countStages(database: Database, kitId: string): number {
-  return countMatchingStages(database, eq(stages.kitId, kitId));
+  return countRows(database, stages, eq(stages.kitId, kitId));
 }
 
 export function countRecipeStages(database: Database, recipeId: string): number {
-  return countMatchingStages(database, eq(stages.recipeId, recipeId));
+  return countRows(database, stages, eq(stages.recipeId, recipeId));
 }
 
 export function upsertStage(database: Database, stage: Stage): void {

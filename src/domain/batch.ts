@@ -13,7 +13,7 @@ export interface BatchSize {
   unit: BatchUnit;
 }
 
-export interface BatchAmounts {
+interface BatchAmounts {
   /** In the order of the recipe's ingredients. */
   ingredientAmounts: number[];
   /** The thinner that `thinnerPercent` adds. Null if there is none, or an ingredient provides it. */

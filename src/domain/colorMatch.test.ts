@@ -74,7 +74,7 @@ describe('for generated paints and targets', () => {
     size: 'max',
   });
 
-  function assertForMatches(assertMatch) {
+  function assertMatchProperty(assertMatch) {
     fc.assert(
       fc.property(paintsArbitrary, hexArbitrary, (paints, targetHex) => {
         assertMatch(matchPaints(paints, targetHex), paints, targetHex);
@@ -84,7 +84,7 @@ describe('for generated paints and targets', () => {
   }
 
   it('no paint is closer than the first match', () => {
-    assertForMatches((match, paints, targetHex) => {
+    assertMatchProperty((match, paints, targetHex) => {
       const differences = paints.map(({ swatchHex }) =>
         calculateDifference(convertToLab(targetHex), convertToLab(swatchHex)),
       );
@@ -94,17 +94,17 @@ describe('for generated paints and targets', () => {
   });
 
   it('there are at most three mixes', () => {
-    assertForMatches(({ mixes }) => expect(mixes.length).toBeLessThanOrEqual(3));
+    assertMatchProperty(({ mixes }) => expect(mixes.length).toBeLessThanOrEqual(3));
   });
 
   it('every mix is closer than the closest paint', () => {
-    assertForMatches(({ paints, mixes }) => {
+    assertMatchProperty(({ paints, mixes }) => {
       expect(mixes.filter(({ difference }) => difference >= paints[0].difference)).toEqual([]);
     });
   });
 
   it('mixes are sorted closest first', () => {
-    assertForMatches(({ mixes }) => {
+    assertMatchProperty(({ mixes }) => {
       const differences = mixes.map(({ difference }) => difference);
 
       expect(differences).toEqual([...differences].sort((first, second) => first - second));
@@ -112,7 +112,7 @@ describe('for generated paints and targets', () => {
   });
 
   it('mixedHex equals mixColors of the ingredients', () => {
-    assertForMatches(({ mixes }) => {
+    assertMatchProperty(({ mixes }) => {
       const expectedHexes = mixes.map(({ ingredients }) =>
         mixColors(ingredients.map(({ paint, parts }) => ({ swatchHex: paint.swatchHex, parts }))),
       );

@@ -1,6 +1,6 @@
 import { Color, mix } from 'spectral.js';
 
-export interface MixIngredient {
+interface MixIngredient {
   swatchHex: string;
   parts: number;
 }

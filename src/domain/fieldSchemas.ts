@@ -7,10 +7,10 @@ import { countCharacters, formatInteger } from './textFormat';
 // Forms, backup import and CSV import share these rules. Users see the messages.
 
 export const MAX_KIT_NAME_LENGTH = 120;
-export const MAX_STAGE_NOTE_LENGTH = 2000;
+const MAX_STAGE_NOTE_LENGTH = 2000;
 export const MIN_PARTS = 0.1;
 export const MAX_PARTS = 100;
-export const MAX_THINNER_PERCENT = 300;
+const MAX_THINNER_PERCENT = 300;
 
 /** Trims text. Removes NUL, at which SQLite truncates, and U+FEFF, which JSON parsers can drop. */
 export const textSchema = z.string().overwrite((text) => text.replace(/[\0\uFEFF]/g, '').trim());

@@ -50,7 +50,7 @@ export interface KitWithCover extends Kit {
   cover: PhotoFile | null;
 }
 
-export type KitProgress = Pick<Kit, 'status' | 'startedAt' | 'completedAt'>;
+type KitProgress = Pick<Kit, 'status' | 'startedAt' | 'completedAt'>;
 
 export function applyStatusChange(
   { status: currentStatus, startedAt, completedAt }: KitProgress,

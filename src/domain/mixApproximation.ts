@@ -2,7 +2,7 @@ import { lrgb, type Lrgb, wcagLuminance } from 'culori';
 import type { LabColor } from './colorDifference';
 
 // The Kubelka-Munk model of mixColors on 3 bands (red, green, blue) in place of 38. It is accurate
-// enough to shortlist pairs of paints, and its results are never shown.
+// enough to preselect pairs of paints, and its results are never shown.
 
 export type MixRatio = readonly [firstParts: number, secondParts: number];
 
@@ -59,7 +59,7 @@ export interface Pigment {
   luminance: number;
 }
 
-export interface MixTarget {
+interface MixTarget {
   absorption: Bands;
   /** The square root of reflectance, which is roughly uniform to the eye. */
   lightness: Bands;
@@ -74,8 +74,8 @@ export interface MixApproximation {
   difference: number;
 }
 
-function mapBands({ r, g, b }: Bands, transform: (value: number) => number): Bands {
-  return { r: transform(r), g: transform(g), b: transform(b) };
+function mapBands({ r, g, b }: Bands, transformValue: (value: number) => number): Bands {
+  return { r: transformValue(r), g: transformValue(g), b: transformValue(b) };
 }
 
 function calculateReflectance(channels: Lrgb): Bands {

@@ -16,13 +16,13 @@ import {
 import type { PaintType } from './paint';
 
 /** The number of nearest paints that can be in a mix, which bounds the cost of a large cabinet. */
-const PARTNER_COUNT = 600;
-/** The number of nearest paints that are paired with every partner of their type. */
-const ANCHOR_COUNT = 40;
+const MAX_CANDIDATE_COUNT = 600;
+/** The number of nearest paints that are paired with every candidate of their type. */
+const BASE_CANDIDATE_COUNT = 40;
 /** The number of pairs that `mixColors` evaluates at their approximated ratio. */
-const SHORTLIST_COUNT = 60;
+const EVALUATED_PAIR_COUNT = 60;
 /** The number of pairs that `mixColors` also evaluates at adjacent ratios. */
-const REFINEMENT_COUNT = 20;
+const REFINED_PAIR_COUNT = 20;
 
 interface PaintPortion {
   paint: MatchablePaint;
@@ -44,34 +44,34 @@ interface PaintPair {
 
 type ApproximatedPair = PaintPair & MixApproximation;
 
-function shortlistPairs(candidates: MatchCandidate[], targetColor: LabColor): PaintPair[] {
+function selectBestPairs(candidates: MatchCandidate[], targetColor: LabColor): PaintPair[] {
   const target = createMixTarget(targetColor);
-  const anchorsByType: Record<PaintType, MatchCandidate[]> = {
+  const basesByType: Record<PaintType, MatchCandidate[]> = {
     lacquer: [],
     water: [],
     enamel: [],
     other: [],
   };
-  const shortlist: ApproximatedPair[] = [];
-  let cutoff = Infinity;
-  candidates.slice(0, PARTNER_COUNT).forEach((partner, rank) => {
-    const anchors = anchorsByType[partner.paint.type];
-    for (const anchor of anchors) {
-      const { ratioIndex, difference } = approximateMix(anchor.pigment, partner.pigment, target);
-      if (difference < cutoff) {
-        shortlist.push({ first: anchor.paint, second: partner.paint, ratioIndex, difference });
+  const bestPairs: ApproximatedPair[] = [];
+  let maxDifference = Infinity;
+  candidates.slice(0, MAX_CANDIDATE_COUNT).forEach((candidate, rank) => {
+    const bases = basesByType[candidate.paint.type];
+    for (const base of bases) {
+      const { ratioIndex, difference } = approximateMix(base.pigment, candidate.pigment, target);
+      if (difference < maxDifference) {
+        bestPairs.push({ first: base.paint, second: candidate.paint, ratioIndex, difference });
       }
     }
-    if (rank < ANCHOR_COUNT) {
-      anchors.push(partner);
+    if (rank < BASE_CANDIDATE_COUNT) {
+      bases.push(candidate);
     }
     // Truncating in batches avoids both sorting every pair and sorting after every insertion.
-    if (shortlist.length >= 2 * SHORTLIST_COUNT) {
-      sortByDifference(shortlist).splice(SHORTLIST_COUNT);
-      cutoff = Math.max(...shortlist.map(({ difference }) => difference));
+    if (bestPairs.length >= 2 * EVALUATED_PAIR_COUNT) {
+      sortByDifference(bestPairs).splice(EVALUATED_PAIR_COUNT);
+      maxDifference = Math.max(...bestPairs.map(({ difference }) => difference));
     }
   });
-  return sortByDifference(shortlist).slice(0, SHORTLIST_COUNT);
+  return sortByDifference(bestPairs).slice(0, EVALUATED_PAIR_COUNT);
 }
 
 function evaluatePair(pair: PaintPair, target: LabColor, mixColors: ColorMixer): MixMatch {
@@ -113,12 +113,12 @@ function refineRatio(
  */
 export function searchMixes(candidates: MatchCandidate[], target: LabColor): MixMatch[] {
   const mixColors = createColorMixer();
-  const evaluations = shortlistPairs(candidates, target).map((pair) => {
+  const evaluations = selectBestPairs(candidates, target).map((pair) => {
     const mix = evaluatePair(pair, target, mixColors);
     return { pair, mix, difference: mix.difference };
   });
   const refinedMixes = sortByDifference(evaluations)
-    .slice(0, REFINEMENT_COUNT)
+    .slice(0, REFINED_PAIR_COUNT)
     .map(({ pair, mix }) => refineRatio(pair, mix, target, mixColors));
   return sortByDifference(refinedMixes);
 }

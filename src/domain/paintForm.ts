@@ -9,6 +9,7 @@ import {
 } from './fieldSchemas';
 import { type Paint, PAINT_FINISHES, PAINT_QUANTITIES, PAINT_TYPES } from './paint';
 
+export const DEFAULT_SWATCH_HEX = '#808080';
 export const MAX_OWNED_COUNT = 999;
 const OWNED_COUNT_MESSAGE = `Enter a whole number from 0 to ${MAX_OWNED_COUNT}`;
 
@@ -50,7 +51,7 @@ export function createPaintFormValues(isWishlisted: boolean): PaintFormValues {
     name: '',
     type: 'lacquer',
     finish: 'gloss',
-    swatchHex: '#808080',
+    swatchHex: DEFAULT_SWATCH_HEX,
     quantity: 'full',
     wishlist: isWishlisted,
     ownedCount: getPresetOwnedCount(isWishlisted),

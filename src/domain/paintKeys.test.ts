@@ -1,4 +1,4 @@
-import { createPaintDuplicateKey, createPaintSortKey, resolveBrandSpelling } from './paintKeys';
+import { createBrandResolver, createPaintDuplicateKey, createPaintSortKey } from './paintKeys';
 
 function createDuplicateKey([brand, code, name]) {
   return createPaintDuplicateKey({ brand, code, name });
@@ -43,5 +43,5 @@ it.each([
   ['tamiya', 'Tamiya'],
   ['Oakline', 'Oakline'],
 ])('resolves the typed brand %s to %s', (typedBrand, expectedBrand) => {
-  expect(resolveBrandSpelling(typedBrand, ['Kumo', 'Tamiya'])).toBe(expectedBrand);
+  expect(createBrandResolver(['Kumo', 'Tamiya'])(typedBrand)).toBe(expectedBrand);
 });

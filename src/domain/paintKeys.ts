@@ -30,8 +30,16 @@ export function createPaintSortKey({ brand, code, name }: PaintIdentity): string
   ].join('\t');
 }
 
-/** Returns the existing spelling of `typedBrand`, so that "tamiya" joins "Tamiya". */
-export function resolveBrandSpelling(typedBrand: string, existingBrands: string[]): string {
-  const brandKey = createBrandKey(typedBrand);
-  return existingBrands.find((brand) => createBrandKey(brand) === brandKey) ?? typedBrand;
+/**
+ * Returns a function that gives each brand its spelling in `existingBrands`, so that "tamiya" joins
+ * "Tamiya". Any other brand keeps the first spelling that the function receives.
+ */
+export function createBrandResolver(existingBrands: string[]): (brand: string) => string {
+  const brandsByKey = new Map(existingBrands.map((brand) => [createBrandKey(brand), brand]));
+  return (brand) => {
+    const brandKey = createBrandKey(brand);
+    const resolvedBrand = brandsByKey.get(brandKey) ?? brand;
+    brandsByKey.set(brandKey, resolvedBrand);
+    return resolvedBrand;
+  };
 }

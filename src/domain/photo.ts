@@ -1,7 +1,7 @@
 import type { Timestamp } from './dates';
 
 export const PHOTO_OWNER_TYPES = ['kit', 'stage'] as const;
-export type PhotoOwnerType = (typeof PHOTO_OWNER_TYPES)[number];
+type PhotoOwnerType = (typeof PHOTO_OWNER_TYPES)[number];
 
 export interface ImageSize {
   width: number;

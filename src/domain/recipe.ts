@@ -32,7 +32,7 @@ export interface RecipeItem {
   sortIndex: number;
 }
 
-export interface RecipeIngredient extends Ingredient {
+interface RecipeIngredient extends Ingredient {
   parts: number;
 }
 

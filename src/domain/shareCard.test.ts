@@ -17,6 +17,6 @@ it.each([
   [19, 'ガ', 58],
   [120, 'a', 44],
   [120, '機', 36],
-])('sets a name of %d × %s at %d pixels', (length, character, expectedFontSize) => {
+])('gives a name of %d × %s the font size %d', (length, character, expectedFontSize) => {
   expect(getNameFontSize(character.repeat(length))).toBe(expectedFontSize);
 });

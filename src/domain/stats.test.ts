@@ -6,7 +6,7 @@ it.each([
   [1, 4, 25],
   [2, 3, 67],
   [29, 200, 15],
-])('rates %d completed of %d kits as %d%%', (completed, total, expectedRate) => {
+])('gives %d completed of %d kits a completion rate of %d%%', (completed, total, expectedRate) => {
   expect(calculateCompletionRate({ completed, total })).toBe(expectedRate);
 });
 

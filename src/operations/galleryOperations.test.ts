@@ -19,7 +19,7 @@ const stagePhoto = createPhotoFixture({ ownerType: 'stage', ownerId: stage.id })
 const collection = { kits: [kit], stages: [stage], photos: [cover, stagePhoto] };
 
 describe('copyPhotoToCover', () => {
-  it('creates a cover that outlives the stage', async () => {
+  it('keeps the cover after its stage is deleted', async () => {
     const context = await createTestContext(collection);
     const { files } = context.services;
 

@@ -1,13 +1,6 @@
 import { createTestContext } from '../../tests/helpers/createTestContext';
-import {
-  createKitFixture,
-  createPaintFixture,
-  createRecipeFixture,
-  createRecipeItemFixture,
-  createStageFixture,
-  createStagePaintFixture,
-  CURRENT_TIMESTAMP,
-} from '../../tests/helpers/fixtures';
+import { createPaintFixture, CURRENT_TIMESTAMP } from '../../tests/helpers/fixtures';
+import { BLUE_PAINT, createRecipeCollection } from '../../tests/helpers/mixFixtures';
 import { readCollection } from '../database/collectionRepository';
 import { getPaint } from '../database/paintRepository';
 import {
@@ -122,21 +115,16 @@ describe('purchase', () => {
   });
 });
 
-it('keeps the parts of a deleted paint in stages and recipes', async () => {
-  const context = await createTestContext({
-    paints: [createPaintFixture({ id: 'blue' })],
-    kits: [createKitFixture({ id: 'kit' })],
-    stages: [createStageFixture({ id: 'stage', kitId: 'kit' })],
-    stagePaints: [createStagePaintFixture({ stageId: 'stage', paintId: 'blue', parts: 6 })],
-    recipes: [createRecipeFixture({ id: 'recipe' })],
-    recipeItems: [createRecipeItemFixture({ recipeId: 'recipe', paintId: 'blue', parts: 3 })],
-  });
+it.each(['stagePaints', 'recipeItems'])(
+  'keeps the parts of a deleted paint in %s',
+  async (tableName) => {
+    const context = await createTestContext(createRecipeCollection());
 
-  deletePaint(context, 'blue');
+    deletePaint(context, BLUE_PAINT.id);
 
-  expect(readCollection(context.database)).toMatchObject({
-    paints: [],
-    stagePaints: [{ paintId: null, parts: 6 }],
-    recipeItems: [{ paintId: null, parts: 3 }],
-  });
-});
+    expect(readCollection(context.database)[tableName][0]).toMatchObject({
+      paintId: null,
+      parts: 6,
+    });
+  },
+);

@@ -8,7 +8,7 @@ import {
 } from '../database/paintRepository';
 import type { Paint, PaintQuantity } from '../domain/paint';
 import type { PaintInput } from '../domain/paintForm';
-import { createPaintDuplicateKey, resolveBrandSpelling } from '../domain/paintKeys';
+import { createBrandResolver, createPaintDuplicateKey } from '../domain/paintKeys';
 import type { OperationContext } from './operationContext';
 
 /** Updates the paint `paintId`, or creates a paint if `paintId` is omitted. */
@@ -18,11 +18,12 @@ export function savePaint(
   paintId = services.generateId(),
 ): Paint {
   const updatedAt = services.getCurrentTime().toISOString();
+  // Excluding `paintId` lets an edit correct the spelling of a brand that no other paint uses.
+  const resolveBrand = createBrandResolver(listBrands(database, paintId));
   const paint = {
     ...input,
     id: paintId,
-    // Excluding `paintId` lets an edit correct the spelling of a brand that no other paint uses.
-    brand: resolveBrandSpelling(input.brand, listBrands(database, paintId)),
+    brand: resolveBrand(input.brand),
     createdAt: getPaint(database, paintId)?.createdAt ?? updatedAt,
     updatedAt,
   };

@@ -15,7 +15,7 @@ import type { OperationContext } from './operationContext';
 import { deleteUnreferencedPhotoFiles, replacePhotoRows } from './photoOperations';
 import { createIngredientRows, writeRecipeRows } from './recipeOperations';
 
-export interface StageTarget {
+interface StageTarget {
   kitId: string;
   /** Omitted for a new stage. */
   stageId?: string;

@@ -11,7 +11,7 @@ interface StorePickedPhotosOptions {
   onPhotoStored: (photo: PhotoFile) => void;
 }
 
-export interface PhotoFailures {
+interface PhotoFailures {
   isDiskFull: boolean;
   unreadableCount: number;
 }

@@ -52,7 +52,7 @@ export interface DatePickerProps {
   onDismiss: () => void;
 }
 
-export interface DatePicker {
+interface DatePicker {
   /** An `inline` picker is a calendar view for a sheet. A `dialog` picker opens when it mounts. */
   presentation: 'inline' | 'dialog';
   Component: ComponentType<DatePickerProps>;
