@@ -112,8 +112,17 @@ export const paints = sqliteTable(
     duplicateKey: text().notNull(),
   },
   (table) => [
-    index('paints_sort_key').on(table.sortKey),
+    // The trailing columns let a search or a filter skip a paint without reading its row.
+    index('paints_sort_key').on(table.sortKey, table.searchKey, table.quantity, table.wishlist),
     index('paints_brand').on(table.brandKey, table.sortKey),
+    // Covers the brand lists and the To buy counts.
+    index('paints_brand_summary').on(
+      table.brandKey,
+      table.brand,
+      table.createdAt,
+      table.quantity,
+      table.wishlist,
+    ),
     index('paints_duplicate_key').on(table.duplicateKey),
   ],
 );

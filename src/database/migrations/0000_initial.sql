@@ -56,8 +56,9 @@ CREATE TABLE `paints` (
 	`duplicate_key` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `paints_sort_key` ON `paints` (`sort_key`);--> statement-breakpoint
+CREATE INDEX `paints_sort_key` ON `paints` (`sort_key`,`search_key`,`quantity`,`wishlist`);--> statement-breakpoint
 CREATE INDEX `paints_brand` ON `paints` (`brand_key`,`sort_key`);--> statement-breakpoint
+CREATE INDEX `paints_brand_summary` ON `paints` (`brand_key`,`brand`,`created_at`,`quantity`,`wishlist`);--> statement-breakpoint
 CREATE INDEX `paints_duplicate_key` ON `paints` (`duplicate_key`);--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
