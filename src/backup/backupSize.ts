@@ -4,6 +4,7 @@ import {
   listLatestFileUris,
 } from '../database/collectionRepository';
 import type { Database } from '../database/database';
+import { sumNumbers } from '../domain/ratio';
 import { locatePhotoFile } from '../photos/photoFiles';
 import type { FileStorage } from '../services/fileStorage';
 import type { Task } from './task';
@@ -19,12 +20,8 @@ function getPhotoBytes(files: FileStorage, fileUri: string): number {
   return files.getFileInfo(locatePhotoFile(fileUri))?.sizeBytes ?? 0;
 }
 
-function calculateSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 function calculateBackupBytes(counts: CollectionCounts, photoBytes: number): number {
-  const recordBytes = calculateSum(Object.values(counts)) * TYPICAL_RECORD_BYTES;
+  const recordBytes = sumNumbers(Object.values(counts)) * TYPICAL_RECORD_BYTES;
   return Math.ceil(recordBytes + photoBytes * BASE64_SIZE_RATIO);
 }
 
@@ -34,7 +31,7 @@ export function estimateBackupBytes(database: Database, files: FileStorage): num
   const sampleSizes = listLatestFileUris(database, SAMPLE_PHOTO_COUNT).map((fileUri) =>
     getPhotoBytes(files, fileUri),
   );
-  const meanPhotoBytes = calculateSum(sampleSizes) / Math.max(sampleSizes.length, 1);
+  const meanPhotoBytes = sumNumbers(sampleSizes) / Math.max(sampleSizes.length, 1);
   return calculateBackupBytes(counts, meanPhotoBytes * counts.photos);
 }
 

@@ -1,8 +1,9 @@
 import type { Collection } from '../domain/collection';
 import type { Kit } from '../domain/kit';
 import type { Paint } from '../domain/paint';
-import { createBrandKey } from '../domain/paintKeys';
+import { createBrandResolver } from '../domain/paintKeys';
 import type { Photo } from '../domain/photo';
+import type { Stage } from '../domain/stage';
 import { generatePhotoFileUri } from '../photos/photoFiles';
 import type { PlatformServices } from '../services/platformServices';
 import type { BackupRecords } from './validateFields';
@@ -24,13 +25,17 @@ function assignSortIndexes<Row>(
 
 /** Brands that normalize alike take the first spelling. */
 function unifyBrandSpellings(paints: Paint[]): Paint[] {
-  const brandsByKey = new Map<string, string>();
-  return paints.map((paint) => {
-    const brandKey = createBrandKey(paint.brand);
-    const brand = brandsByKey.get(brandKey) ?? paint.brand;
-    brandsByKey.set(brandKey, brand);
-    return { ...paint, brand };
-  });
+  const resolveBrand = createBrandResolver([]);
+  return paints.map((paint) => ({ ...paint, brand: resolveBrand(paint.brand) }));
+}
+
+/** Links a stage that has no `recipeId` field to the recipe that was saved from it. */
+function linkSourceStages({ stages, recipes }: BackupRecords): Stage[] {
+  const recipeIdsByStageId = new Map(recipes.map(({ id, sourceStageId }) => [sourceStageId, id]));
+  return stages.map(({ recipeId, ...stage }) => ({
+    ...stage,
+    recipeId: recipeId === undefined ? (recipeIdsByStageId.get(stage.id) ?? null) : recipeId,
+  }));
 }
 
 function clearDeletedPaintIds<Row extends { paintId: string | null }>(
@@ -81,7 +86,7 @@ export function buildCollection(
   const recipeItems = clearDeletedPaintIds(records.recipeItems, records.paints);
   return {
     kits,
-    stages: records.stages,
+    stages: linkSourceStages(records),
     photos: assignSortIndexes(photos, (photo) => `${photo.ownerType}:${photo.ownerId}`),
     paints: unifyBrandSpellings(records.paints),
     stagePaints: assignSortIndexes(stagePaints, (stagePaint) => stagePaint.stageId),

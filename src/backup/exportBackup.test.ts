@@ -1,4 +1,4 @@
-import { createLinkedCollection, exportBackupText, readFileText } from '../../tests/helpers/backup';
+import { createLinkedCollection, exportBackupText } from '../../tests/helpers/backup';
 import { createTestContext } from '../../tests/helpers/createTestContext';
 import { createJpegBytes, createKitFixture, CURRENT_TIMESTAMP } from '../../tests/helpers/fixtures';
 import { locatePhotoFile } from '../photos/photoFiles';
@@ -52,18 +52,23 @@ describe('summary', () => {
 
     expect(sizeBytes).toBe(context.services.files.getFileInfo(file).sizeBytes);
   });
+});
 
-  it.each([
-    ['missing', (file) => files.deleteFile(file)],
-    ['empty', (file) => files.writeBase64(file, '')],
-    ['truncated', (file) => files.writeBase64(file, '/9j/4AAA')],
-  ])('skips and counts a photo whose file is %s', async (_, damageFile) => {
-    damageFile(locatePhotoFile('kit-photo.jpg'));
+describe.each([
+  ['missing', (file) => files.deleteFile(file)],
+  ['empty', (file) => files.writeBase64(file, '')],
+  ['truncated', (file) => files.writeBase64(file, '/9j/4AAA')],
+])('a photo whose file is %s', (_, corruptFile) => {
+  beforeEach(() => {
+    corruptFile(locatePhotoFile('kit-photo.jpg'));
+  });
 
-    const { file, missingPhotoCount } = await runExport();
+  it('has no image', async () => {
+    expect(Object.keys((await exportDocument()).images)).toEqual(['stage-photo']);
+  });
 
-    expect(missingPhotoCount).toBe(1);
-    expect(Object.keys(JSON.parse(readFileText(context, file)).images)).toEqual(['stage-photo']);
+  it('is counted as missing', async () => {
+    expect((await runExport()).missingPhotoCount).toBe(1);
   });
 });
 
@@ -86,13 +91,20 @@ describe('file', () => {
     expect([...fileNames]).toEqual([expect.stringMatching(/\.partial$/)]);
   });
 
-  it('replaces an earlier backup and spares a share card', async () => {
+  it('replaces an earlier backup', async () => {
     files.writeBase64({ directory: 'exports', name: 'kit-record-20270109-1100.json' }, '');
+
+    await runExport();
+
+    expect(files.listFileNames('exports')).toEqual(['kit-record-20270109-1200.json']);
+  });
+
+  it('does not replace a share card', async () => {
     files.writeBase64({ directory: 'exports', name: 'card.png' }, '');
 
     await runExport();
 
-    expect(files.listFileNames('exports')).toEqual(['card.png', 'kit-record-20270109-1200.json']);
+    expect(files.listFileNames('exports')).toContain('card.png');
   });
 
   it('is not created without enough free space', async () => {

@@ -73,7 +73,7 @@ it.each([
   ['a second document', VERSION_1_BACKUP.repeat(2)],
   ['invalid UTF-8', Buffer.from('{"format":"kit-record-backup","note":"Kämpfer"}', 'latin1')],
   ['an array of images', createEditedBackup((backup) => (backup.images = [backup.images.cover]))],
-])('rejects a backup with %s as damaged', async (_, content) => {
+])('rejects a backup with %s as invalid JSON', async (_, content) => {
   await expectRejection(content, { kind: 'invalidJson', byteOffset: expect.any(Number) });
 });
 

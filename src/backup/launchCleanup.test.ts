@@ -127,10 +127,10 @@ it('does not list the photo directory during the first seconds', async () => {
 it.each([
   ['draft', `INSERT INTO drafts VALUES (1, '{"form":"unknown"}')`],
   ['photo table', 'ALTER TABLE photos RENAME TO renamed_photos'],
-])('deletes no photo if the %s is unreadable', async (_, damagingStatement) => {
+])('deletes no photo if the %s is unreadable', async (_, corruptingStatement) => {
   jest.spyOn(console, 'warn').mockImplementation();
   createFile('photos', 'orphan.jpg');
-  context.database.connection.execSync(damagingStatement);
+  context.database.connection.execSync(corruptingStatement);
 
   await runCleanupAfter(HOUR_MS);
 

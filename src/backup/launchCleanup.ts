@@ -8,7 +8,7 @@ import type { PlatformServices } from '../services/platformServices';
 import { PARTIAL_FILE_SUFFIX } from './backupFormat';
 import { createTask, type Task, TaskCanceledError, waitForTimeout } from './task';
 
-/** Leaves the JavaScript thread and the disk to the first screen. */
+/** Keeps file I/O off the JavaScript thread while the first screen renders. */
 const START_DELAY_MS = 10_000;
 
 /**
@@ -24,7 +24,7 @@ const QUERY_BATCH_SIZE = 500;
 
 /**
  * Android can recreate its activity, which mounts the app again on the same services while an import
- * continues. A second cleanup would take that import's files for those of an earlier launch.
+ * continues. A second cleanup would delete that import's files as orphans of an earlier launch.
  */
 const launchedServices = new WeakSet<PlatformServices>();
 

@@ -58,7 +58,8 @@ export const stageSchema = z.object({
   type: z.enum(STAGE_TYPES),
   date: calendarDateSchema,
   note: stageNoteSchema,
-  recipeId: createNullableSchema(idSchema),
+  /** If omitted, `buildCollection` derives it from the `sourceStageId` of the recipes. */
+  recipeId: idSchema.nullish(),
   thinnerPercent: createNullableSchema(thinnerPercentSchema),
   createdAt: dateTimeSchema,
 });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { textSchema } from '../domain/fieldSchemas';
+import { sumNumbers } from '../domain/ratio';
 import { BackupError } from './backupError';
 import { type BackupContent, TABLE_NAMES, type TableName } from './backupFormat';
 import type { BackupFields } from './backupParser';
@@ -61,7 +62,7 @@ function parseEnvelope(fields: BackupFields): z.output<typeof envelopeSchema> {
 /** Throws a `BackupError` that names the first invalid field. */
 export async function validateFields(fields: BackupFields, task: Task): Promise<ValidFields> {
   const envelope = parseEnvelope(fields);
-  const totalCount = TABLE_NAMES.reduce((sum, tableName) => sum + envelope[tableName].length, 0);
+  const totalCount = sumNumbers(TABLE_NAMES.map((tableName) => envelope[tableName].length));
   let completedCount = 0;
 
   async function parseTable<Row>(tableName: TableName, schema: z.ZodType<Row>): Promise<Row[]> {

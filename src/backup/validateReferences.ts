@@ -34,7 +34,7 @@ export function validateReferences(records: BackupRecords): void {
 
   checkField('kits', 'coverPhotoId', (kit) => isResolvable(kit.coverPhotoId, 'photos'));
   checkField('stages', 'kitId', (stage) => isResolvable(stage.kitId, 'kits'));
-  checkField('stages', 'recipeId', (stage) => isResolvable(stage.recipeId, 'recipes'));
+  checkField('stages', 'recipeId', (stage) => isResolvable(stage.recipeId ?? null, 'recipes'));
   checkField('photos', 'ownerId', (photo) =>
     isResolvable(photo.ownerId, photo.ownerType === 'kit' ? 'kits' : 'stages'),
   );

@@ -1,10 +1,9 @@
-import { count, desc, inArray } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { desc, inArray } from 'drizzle-orm';
 import type { Collection } from '../domain/collection';
 import type { Database } from './database';
 import { deriveKitKeys, derivePaintKeys, deriveRecipeKeys } from './derivedColumns';
 import { kitColumns, paintColumns, recipeColumns } from './entityColumns';
-import { getRowId, insertRows } from './queryHelpers';
+import { countRows, getRowId, insertRows } from './queryHelpers';
 import { kits, paints, photos, recipeItems, recipes, stagePaints, stages } from './schema';
 
 export type CollectionCounts = Record<'kits' | 'stages' | 'paints' | 'recipes' | 'photos', number>;
@@ -63,14 +62,12 @@ export function readCollection(database: Database): Collection {
 }
 
 export function countCollection(database: Database): CollectionCounts {
-  const countRows = (table: SQLiteTable): number =>
-    database.select({ rowCount: count() }).from(table).get()?.rowCount ?? 0;
   return {
-    kits: countRows(kits),
-    stages: countRows(stages),
-    paints: countRows(paints),
-    recipes: countRows(recipes),
-    photos: countRows(photos),
+    kits: countRows(database, kits),
+    stages: countRows(database, stages),
+    paints: countRows(database, paints),
+    recipes: countRows(database, recipes),
+    photos: countRows(database, photos),
   };
 }
 
