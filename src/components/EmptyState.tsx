@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { radius, spacing } from '../theme/metrics';
+import { OVERLAY_CLEARANCE, radius, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SprueDrawing } from './SprueDrawing';
@@ -14,19 +14,32 @@ interface EmptyStateProps {
   message: string;
   /** Replaces the sprue drawing. */
   icon?: IconName;
+  /** Small and top-aligned, so that it stays above the keyboard of a search field. */
+  isCompact?: boolean;
   /** Buttons, the main action first. */
   children?: ReactNode;
 }
 
 /** Fills the rest of a screen that has nothing to list. It scrolls, so it replaces the list. */
-export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  title,
+  message,
+  icon,
+  isCompact = false,
+  children,
+}: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
-  const diameter = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 88 : 156;
+  const regularDiameter = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 88 : 156;
+  const diameter = isCompact ? 56 : regularDiameter;
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+      keyboardShouldPersistTaps="handled"
+    >
       <View
         style={[
           styles.illustration,
+          isCompact && styles.compactIllustration,
           { width: diameter, height: diameter, backgroundColor: colors.surface },
         ]}
       >
@@ -57,13 +70,19 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  compactContent: {
+    justifyContent: 'flex-start',
+    paddingTop: spacing.xs,
+    paddingBottom: OVERLAY_CLEARANCE,
+  },
   illustration: {
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.md,
     borderRadius: radius.full,
   },
+  compactIllustration: { marginBottom: 0 },
   drawing: { width: '64%', aspectRatio: 4 / 3, transform: [{ rotate: '-8deg' }] },
   text: { maxWidth: 288, textAlign: 'center' },
-  actions: { minWidth: '56%', maxWidth: '100%', gap: spacing.xs, marginTop: spacing.md },
+  actions: { minWidth: 208, maxWidth: '100%', gap: spacing.xs, marginTop: spacing.md },
 });

@@ -16,7 +16,7 @@ import {
   type PaintUsage,
 } from '../domain/paint';
 import { changePaintQuantity, restorePaintStock } from '../operations/paintOperations';
-import { showSuccess } from '../stores/snackbarStore';
+import { showRecordSuccess } from '../stores/snackbarStore';
 import { type PagedRows, useDatabaseQuery, usePagedQuery } from './useDatabaseQuery';
 import { useOperation } from './useOperation';
 
@@ -63,7 +63,7 @@ export function useCyclePaintQuantity(): (paint: Paint) => Promise<void> {
     const { isSuccess } = await runChangePaintQuantity(paint.id, quantity);
     if (isSuccess) {
       playLightHaptic();
-      showSuccess(`${formatPaintTitle(paint)} set to ${PAINT_QUANTITY_LABELS[quantity]}`, () =>
+      showRecordSuccess(formatPaintTitle(paint), `set to ${PAINT_QUANTITY_LABELS[quantity]}`, () =>
         runRestorePaintStock(paint),
       );
     }

@@ -9,7 +9,7 @@ import {
 import { formatPaintTitle, type Paint } from '../domain/paint';
 import { formatShoppingList, type ShoppingItem } from '../domain/shoppingList';
 import { buyPaint, restorePaintStock } from '../operations/paintOperations';
-import { showError, showSuccess } from '../stores/snackbarStore';
+import { showError, showRecordSuccess, showSuccess } from '../stores/snackbarStore';
 import { type PagedRows, useDatabaseQuery, usePagedQuery } from './useDatabaseQuery';
 import { useOperation } from './useOperation';
 
@@ -48,7 +48,7 @@ export function useBuyPaint(): (paint: Paint) => Promise<void> {
     }, DOUBLE_TAP_TIMEOUT_MS);
     if (isSuccess) {
       playLightHaptic();
-      showSuccess(`${formatPaintTitle(paint)} bought`, () => runRestorePaintStock(paint));
+      showRecordSuccess(formatPaintTitle(paint), 'bought', () => runRestorePaintStock(paint));
     }
   };
 }

@@ -16,7 +16,8 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   KitDetail: { kitId: string };
-  KitForm: { kitId?: string; initialName?: string; draftValues?: KitFormValues };
+  /** With `recipeId`, saving continues to a new stage that uses the recipe. */
+  KitForm: { kitId?: string; initialName?: string; recipeId?: string; draftValues?: KitFormValues };
   StageForm: { kitId: string; stageId?: string; recipeId?: string; draftValues?: StageFormValues };
   PaintForm: {
     paintId?: string;

@@ -1,7 +1,8 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createResettableStore } from './resettableStore';
 
 export const SNACKBAR_TIMEOUT_MS = 5000;
+const MAX_RECORD_NAME_LENGTH = 32;
 
 export interface SnackbarMessage {
   text: string;
@@ -25,11 +26,20 @@ function showSnackbar(message: SnackbarMessage): void {
   clearTimeout(hideTimer);
   hideTimer = setTimeout(hideSnackbar, SNACKBAR_TIMEOUT_MS);
   useSnackbarStore.setState({ message });
+  // An open keyboard would cover the message and its Undo.
+  Keyboard.dismiss();
   AccessibilityInfo.announceForAccessibility(message.text);
 }
 
 export function showSuccess(text: string, onUndo?: () => void): void {
   showSnackbar({ text, tone: 'success', onUndo });
+}
+
+/** Shows text such as "L-01 White bought". A long name is cut, so that `outcome` stays visible. */
+export function showRecordSuccess(recordName: string, outcome: string, onUndo?: () => void): void {
+  const prefix = Array.from(recordName).slice(0, MAX_RECORD_NAME_LENGTH).join('');
+  const shortName = prefix === recordName ? recordName : `${prefix.trimEnd()}…`;
+  showSuccess(`${shortName} ${outcome}`, onUndo);
 }
 
 export function showError(text: string): void {

@@ -82,3 +82,15 @@ it('does not reopen an unchanged form that was closed after a cancelled picker',
 
   expect(screen.getByText('No kits yet')).toBeOnTheScreen();
 });
+
+it('reopens the kit form after the app is killed while a duplicate is shown', async () => {
+  const kit = createKitFixture();
+  const { services } = await renderApp({ kits: [kit] });
+  await pressButton('Add kit');
+  await fillField('Name', kit.name);
+  await pressButton('View');
+
+  await restartApp(services);
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue(kit.name);
+});

@@ -13,6 +13,14 @@ it('shows zeros for an empty collection', async () => {
   expect(screen.getByText('0%')).toBeOnTheScreen();
 });
 
+it('explains a spend chart without bars', async () => {
+  await renderApp();
+
+  await openTab('Stats');
+
+  expect(screen.getByText('Kits bought in the last 12 months show here.')).toBeOnTheScreen();
+});
+
 it('uses the plural for two kits without price', async () => {
   await renderApp({ kits: [createKitFixture(), createKitFixture()] });
 

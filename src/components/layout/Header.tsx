@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGoBack } from '../useGoBack';
 import { brandColors } from '../../theme/colors';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import { AppPressable } from '../AppPressable';
@@ -84,14 +85,14 @@ interface StackHeaderProps extends HeaderProps {
 }
 
 export function StackHeader({ isModal = false, ...props }: StackHeaderProps): ReactNode {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const backButton = (
     <IconButton
       icon={isModal ? 'close' : 'chevron-back'}
       label={isModal ? 'Close' : 'Back'}
       iconSize={24}
       color="onNavigationBar"
-      onPress={navigation.goBack}
+      onPress={goBack}
     />
   );
   return <HeaderBar {...props} titleVariant="subtitle" leading={backButton} />;

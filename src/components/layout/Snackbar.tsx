@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from '../../context/ThemeContext';
 import { hideSnackbar, useSnackbarStore } from '../../stores/snackbarStore';
-import { brandColors } from '../../theme/colors';
+import { brandColors, darkColors } from '../../theme/colors';
 import { CONTROL_HEIGHT, radius, shadows, spacing } from '../../theme/metrics';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
@@ -30,7 +30,7 @@ export function Snackbar(): ReactNode {
           name={message.tone === 'error' ? 'alert-circle' : 'checkmark-circle'}
           color={message.tone}
         />
-        <AppText color="onNavigationBar" numberOfLines={3} style={styles.text}>
+        <AppText color="onNavigationBar" style={styles.text}>
           {message.text}
         </AppText>
         {message.onUndo && (
@@ -51,6 +51,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: CONTROL_HEIGHT,
     paddingLeft: spacing.lg,
+    borderWidth: 1,
+    borderColor: darkColors.outlineStrong,
     borderRadius: radius.control,
     backgroundColor: brandColors.navigationSurface,
     boxShadow: shadows.floating,

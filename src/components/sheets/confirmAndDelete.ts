@@ -1,5 +1,5 @@
 import type { OperationResult } from '../../operations/operationContext';
-import { showSuccess } from '../../stores/snackbarStore';
+import { showRecordSuccess } from '../../stores/snackbarStore';
 import { requestConfirmation } from './showDialog';
 
 export interface DeleteAction {
@@ -25,7 +25,7 @@ export async function confirmAndDelete({
   });
   const isDeleted = isConfirmed && (await onDelete()).isSuccess;
   if (isDeleted) {
-    showSuccess(`${recordName} deleted`);
+    showRecordSuccess(recordName, 'deleted');
   }
   return isDeleted;
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +9,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { formatPhotoTitle } from '../../domain/gallery';
 import type { KitWithCover } from '../../domain/kit';
 import { useViewerPhotos } from '../../hooks/useGallery';
+import { useGoBack } from '../../components/useGoBack';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme/metrics';
 import { NoPhotos } from './NoPhotos';
 import { PhotoCaption } from './PhotoCaption';
@@ -29,7 +29,7 @@ interface PhotoViewerProps {
 }
 
 export function PhotoViewer({ kit, initialPhotoId, onOpenKit }: PhotoViewerProps): ReactNode {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { colors } = useTheme();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
   const photos = useViewerPhotos(kit, initialPhotoId);
@@ -50,12 +50,6 @@ export function PhotoViewer({ kit, initialPhotoId, onOpenKit }: PhotoViewerProps
     const index = selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
     if (photos[index]) {
       selectPhoto(index);
-    }
-  }
-
-  function handleDismiss(): void {
-    if (navigation.isFocused()) {
-      navigation.goBack();
     }
   }
 
@@ -97,7 +91,7 @@ export function PhotoViewer({ kit, initialPhotoId, onOpenKit }: PhotoViewerProps
             photos={photos}
             initialIndex={initialIndex}
             onIndexChange={setSelectedIndex}
-            onDismiss={handleDismiss}
+            onDismiss={goBack}
           />
         </View>
         <View style={styles.snackbar}>

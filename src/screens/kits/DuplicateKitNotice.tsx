@@ -10,12 +10,24 @@ import { useDuplicateKit } from '../../hooks/useKits';
 interface DuplicateKitNoticeProps {
   control: Control<KitFormValues, unknown, KitInput>;
   editedKitId: string;
+  /** Runs before the duplicate opens above the form. */
+  onBeforeLeave: () => void;
 }
 
-export function DuplicateKitNotice({ control, editedKitId }: DuplicateKitNoticeProps): ReactNode {
+export function DuplicateKitNotice({
+  control,
+  editedKitId,
+  onBeforeLeave,
+}: DuplicateKitNoticeProps): ReactNode {
   const navigation = useNavigation();
   const name = useWatch({ control, name: 'name' });
   const kit = useDuplicateKit(name, editedKitId);
+
+  function openKit(kitId: string): void {
+    onBeforeLeave();
+    navigation.navigate('KitDetail', { kitId });
+  }
+
   if (!kit) {
     return null;
   }
@@ -24,7 +36,7 @@ export function DuplicateKitNotice({ control, editedKitId }: DuplicateKitNoticeP
       icon="copy-outline"
       title="You may already own this"
       message={joinDetails([kit.name, kit.grade, KIT_STATUS_LABELS[kit.status]])}
-      action={{ label: 'View', onPress: () => navigation.navigate('KitDetail', { kitId: kit.id }) }}
+      action={{ label: 'View', onPress: () => openKit(kit.id) }}
     />
   );
 }

@@ -15,13 +15,13 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSettings } from '../../hooks/useSettings';
 import type { RootScreenProps } from '../../navigation/types';
 import { saveKit } from '../../operations/kitOperations';
-import { showSuccess } from '../../stores/snackbarStore';
+import { showRecordSuccess } from '../../stores/snackbarStore';
 import { CoverCard } from './CoverCard';
 import { DuplicateKitNotice } from './DuplicateKitNotice';
 import { KitProgressFields } from './KitProgressFields';
 
 export function KitFormScreen({ navigation, route }: RootScreenProps<'KitForm'>): ReactNode {
-  const { kitId: editedKitId, initialName = '', draftValues } = route.params;
+  const { kitId: editedKitId, initialName = '', recipeId, draftValues } = route.params;
   const { generateId } = useServices();
   // A new kit has its id before the save, so that it never shows up as its own duplicate.
   const [kitId, setKitId] = useState(() => editedKitId ?? generateId());
@@ -47,6 +47,8 @@ export function KitFormScreen({ navigation, route }: RootScreenProps<'KitForm'>)
   function handleSaved(): void {
     if (editedKitId) {
       navigation.goBack();
+    } else if (recipeId) {
+      navigation.replace('StageForm', { kitId, recipeId });
     } else {
       navigation.replace('KitDetail', { kitId });
     }
@@ -54,7 +56,7 @@ export function KitFormScreen({ navigation, route }: RootScreenProps<'KitForm'>)
 
   function handleAddAnother(): void {
     const { name, grade, scale } = form.getValues();
-    showSuccess(`${name.trim()} saved`);
+    showRecordSuccess(name.trim(), 'saved');
     setKitId(generateId());
     form.reset({ ...EMPTY_KIT_FORM_VALUES, grade, scale });
   }
@@ -67,7 +69,7 @@ export function KitFormScreen({ navigation, route }: RootScreenProps<'KitForm'>)
       isBusy={formPhotos.progress !== null}
       onSave={(input) => runSaveKit(kitId, input)}
       onSaved={handleSaved}
-      onAddAnother={editedKitId ? undefined : handleAddAnother}
+      onAddAnother={editedKitId || recipeId ? undefined : handleAddAnother}
       onDiscard={draft.discard}
     >
       <CoverCard formPhotos={formPhotos} />
@@ -80,7 +82,7 @@ export function KitFormScreen({ navigation, route }: RootScreenProps<'KitForm'>)
           autoCapitalize="words"
           autoCorrect={false}
         />
-        <DuplicateKitNotice control={control} editedKitId={kitId} />
+        <DuplicateKitNotice control={control} editedKitId={kitId} onBeforeLeave={draft.persist} />
         <FieldRow>
           <ComboField
             control={control}

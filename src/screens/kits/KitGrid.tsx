@@ -22,9 +22,10 @@ function NoMatchingKits({ filter }: { filter: KitFilter }): ReactNode {
   if (query === '') {
     return (
       <EmptyState
+        isCompact
         icon="funnel-outline"
         title="No kits with this status"
-        message="Open a kit and tap its status to change it."
+        message="Open a kit to change its status."
       >
         <Button label="Show all kits" variant="outlined" onPress={clearStatus} />
       </EmptyState>
@@ -33,6 +34,7 @@ function NoMatchingKits({ filter }: { filter: KitFilter }): ReactNode {
   const scope = filter.status ? `under ${KIT_STATUS_LABELS[filter.status]}` : 'in your stash';
   return (
     <EmptyState
+      isCompact
       icon="search-outline"
       title="No kits found"
       message={`Nothing ${scope} matches “${query}”.`}

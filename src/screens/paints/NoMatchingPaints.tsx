@@ -14,6 +14,7 @@ export function NoMatchingPaints({ filter }: { filter: PaintFilter }): ReactNode
   if (hasActiveFilter) {
     return (
       <EmptyState
+        isCompact
         icon="funnel-outline"
         title="No paints found"
         message={
@@ -32,6 +33,7 @@ export function NoMatchingPaints({ filter }: { filter: PaintFilter }): ReactNode
   }
   return (
     <EmptyState
+      isCompact
       icon="search-outline"
       title="No paints found"
       message={`Nothing matches “${query}”.`}

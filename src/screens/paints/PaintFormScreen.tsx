@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Card, RowCard } from '../../components/Card';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
@@ -11,7 +11,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { RootScreenProps } from '../../navigation/types';
 import { deletePaint } from '../../operations/paintOperations';
 import { selectPaint } from '../../stores/paintSelectionStore';
-import { showSuccess } from '../../stores/snackbarStore';
+import { showRecordSuccess } from '../../stores/snackbarStore';
 import { PaintColorCard } from './PaintColorCard';
 import { PaintIdentityCard } from './PaintIdentityCard';
 import { PaintStockCard } from './PaintStockCard';
@@ -28,6 +28,14 @@ function PaintForm({ navigation, route }: RootScreenProps<'PaintForm'>): ReactNo
     ? toPaintFormValues(editedPaint)
     : { ...createPaintFormValues(isWishlisted), name: initialName };
   const form = useSchemaForm(paintFormSchema, savedValues);
+  const { reset } = form;
+
+  // Undo, or a second form above this one, can change the paint while this form is open.
+  useEffect(() => {
+    if (editedPaint) {
+      reset(toPaintFormValues(editedPaint), { keepDirtyValues: true });
+    }
+  }, [editedPaint, reset]);
 
   /** The duplicate replaces a new paint. It opens above an edited paint, which keeps its changes. */
   function handleOpenDuplicate(duplicatePaint: Paint): void {
@@ -45,7 +53,7 @@ function PaintForm({ navigation, route }: RootScreenProps<'PaintForm'>): ReactNo
     if (shouldSelect) {
       selectPaint(paint.id);
     }
-    showSuccess(`${formatPaintTitle(paint)} saved`);
+    showRecordSuccess(formatPaintTitle(paint), 'saved');
   }
 
   function handleSaved(paint: Paint): void {
@@ -86,7 +94,9 @@ function PaintForm({ navigation, route }: RootScreenProps<'PaintForm'>): ReactNo
             title="Find a substitute"
             subtitle="From the paints you own"
             hasChevron
-            onPress={() => navigation.push('ColorMatch', { substitutedPaintId: editedPaint.id })}
+            onPress={() =>
+              navigation.navigate('ColorMatch', { substitutedPaintId: editedPaint.id })
+            }
           />
         </RowCard>
       )}

@@ -25,7 +25,11 @@ export function KitPickerScreen({ navigation, route }: RootScreenProps<'KitPicke
           title="No kits yet"
           message="Add the kit that you are painting, then use this recipe in one of its stages."
         >
-          <Button label="Add kit" icon="add" onPress={() => navigation.navigate('KitForm', {})} />
+          <Button
+            label="Add kit"
+            icon="add"
+            onPress={() => navigation.replace('KitForm', { recipeId })}
+          />
         </EmptyState>
       ) : (
         <SearchableList

@@ -6,6 +6,7 @@ import { HeaderButton, StackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { PaintRow } from '../../components/PaintRow';
 import { EMPTY_PAINT_FILTER, type Paint } from '../../domain/paint';
+import { useGoBack } from '../../components/useGoBack';
 import { usePaints } from '../../hooks/usePaints';
 import type { RootScreenProps } from '../../navigation/types';
 import {
@@ -36,6 +37,7 @@ const PaintOption = memo(function PaintOption({ paint }: { paint: Paint }): Reac
 });
 
 export function PaintPickerScreen({ navigation }: RootScreenProps<'PaintPicker'>): ReactNode {
+  const goBack = useGoBack();
   const [query, setQuery] = useState('');
   const paints = usePaints({ ...EMPTY_PAINT_FILTER, query });
   const selectedCount = usePaintSelectionStore(({ paintIds }) => paintIds.length);
@@ -67,7 +69,7 @@ export function PaintPickerScreen({ navigation }: RootScreenProps<'PaintPicker'>
           <HeaderButton icon="add" label="New paint" onPress={handleAddPaint} />
         </StackHeader>
       }
-      footer={<Button label="Done" onPress={navigation.goBack} />}
+      footer={<Button label="Done" onPress={goBack} />}
     >
       <SearchableList
         placeholder="Search code, name or brand"
@@ -77,12 +79,7 @@ export function PaintPickerScreen({ navigation }: RootScreenProps<'PaintPicker'>
         renderRow={(paint) => <PaintOption paint={paint} />}
         noResultsTitle="No paints found"
         noResultsAction={
-          <Button
-            label="Add it to the cabinet"
-            icon="add"
-            variant="outlined"
-            onPress={handleAddPaint}
-          />
+          <Button label="Add it to the cabinet" variant="outlined" onPress={handleAddPaint} />
         }
       />
     </Screen>

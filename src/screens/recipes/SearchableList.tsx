@@ -39,6 +39,7 @@ export function SearchableList<Row extends { id: string }>({
       </ListControls>
       {rows.length === 0 ? (
         <EmptyState
+          isCompact
           icon="search-outline"
           title={noResultsTitle}
           message={`Nothing matches “${query.trim()}”.`}

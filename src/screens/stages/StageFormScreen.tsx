@@ -49,11 +49,11 @@ export function StageFormScreen({ navigation, route }: RootScreenProps<'StageFor
   });
 
   function openKitDetail(): void {
-    const { routes } = navigation.getState();
-    if (routes[routes.length - 2]?.name === 'KitDetail') {
-      navigation.goBack();
+    const kitRoute = navigation.getState().routes.findLast(({ name }) => name === 'KitDetail');
+    if (kitRoute?.params && 'kitId' in kitRoute.params && kitRoute.params.kitId === kitId) {
+      navigation.popTo('KitDetail', { kitId });
     } else {
-      // Opened from a recipe. A KitDetail lower in the stack can belong to another kit.
+      // Opened from a recipe, with no KitDetail lower in the stack or with that of another kit.
       navigation.replace('KitDetail', { kitId });
     }
   }

@@ -47,6 +47,7 @@ export function MonthlySpendCard({
   const [pressedMonth, setPressedMonth] = useState<CalendarMonth | null>(null);
   const selectedSpend =
     monthlySpend.find(({ month }) => month === pressedMonth) ?? monthlySpend.at(-1);
+  const hasSpend = monthlySpend.some(({ spentMinor }) => spentMinor > 0);
   const maxSpentMinor = Math.max(1, ...monthlySpend.map(({ spentMinor }) => spentMinor));
 
   return (
@@ -63,8 +64,9 @@ export function MonthlySpendCard({
         )
       }
       footnote={
-        undatedKitCount > 0 &&
-        `Not shown: ${formatCount(undatedKitCount, 'priced kit')} without a purchase date`
+        undatedKitCount > 0
+          ? `Not shown: ${formatCount(undatedKitCount, 'priced kit')} without a purchase date`
+          : !hasSpend && 'Kits bought in the last 12 months show here.'
       }
     >
       <View role="radiogroup" aria-label="Spend in the last 12 months" style={styles.chart}>
