@@ -87,6 +87,20 @@ test('recipe with a deleted paint', async ({ page }) => {
   await captureScreenshots(page, 'timeline-deleted-paint');
 });
 
+test('recipe deleted from a screen above it', async ({ page }) => {
+  await openRecipeList(page, '?sample');
+  await pressButton(page, /^Chest blue/);
+  await pressButton(page, /^Kestrel Mk-II/);
+  await pressButton(page, 'Save stage');
+  await pressButton(page, /^Open recipe/);
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Delete recipe');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Recipe deleted' })).toBeVisible();
+  await captureScreenshots(page, 'recipe-deleted');
+});
+
 test('recipe form', async ({ page }) => {
   await openRecipeList(page, '?sample');
   await pressButton(page, 'Add recipe');

@@ -7,6 +7,8 @@ test('stats', async ({ page }) => {
   await openTab(page, 'Stats');
   await expect(page.getByText('1 kit without price')).toBeVisible();
   await captureScreenshots(page, 'stats');
+  await page.getByText('Tessera').scrollIntoViewIfNeeded();
+  await captureScreenshots(page, 'stats-brands');
 });
 
 test('stats from empty to the largest price', async ({ page }) => {

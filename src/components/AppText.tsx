@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { ColorName } from '../theme/colors';
-import { type TextVariant, typography } from '../theme/typography';
+import { MAX_FONT_SCALE } from '../theme/metrics';
+import { type TextVariant, typography, VARIANT_MAX_FONT_SCALES } from '../theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,6 +22,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[typography[variant], { color: colors[color] }, isTabular && styles.tabular, style]}
     />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { MAX_FONT_SCALE } from '../theme/metrics';
 import { typography } from '../theme/typography';
 
 /** A themed input without a border. Its container draws the border and the focus state. */
@@ -11,6 +12,7 @@ export function AppTextInput({ style, ...inputProps }: TextInputProps): ReactNod
       placeholderTextColor={colors.onSurfaceSubtle}
       cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       // iOS adds a Done button to its number pads only if returnKeyType is set.
       returnKeyType={inputProps.multiline ? 'default' : 'done'}
       {...inputProps}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { ColorName } from '../theme/colors';
-import { CONTROL_HEIGHT, radius, spacing } from '../theme/metrics';
+import { BUTTON_MAX_FONT_SCALE, CONTROL_HEIGHT, radius, spacing } from '../theme/metrics';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -52,7 +52,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator size="small" color={colors[content]} />}
       {icon && !isBusy && <Icon name={icon} color={content} />}
-      <AppText variant="bodyStrong" color={content} style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={content}
+        maxFontSizeMultiplier={BUTTON_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </AppPressable>

@@ -36,7 +36,7 @@ export function Chip({
       style={styles.touchTarget}
     >
       <View style={[styles.chip, chipColors]}>
-        <AppText variant="smallStrong" color={contentColor} numberOfLines={1}>
+        <AppText variant="smallStrong" color={contentColor} style={styles.label}>
           {label}
         </AppText>
         {role === 'button' && <Icon name="chevron-down" size={14} color={contentColor} />}
@@ -61,7 +61,12 @@ export function ChipScrollRow({ children }: { children: ReactNode }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: spacing.xs },
+  touchTarget: {
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,6 +78,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.full,
   },
+  label: { flexShrink: 1 },
   scrollRow: {
     flexGrow: 0,
     flexShrink: 0,

@@ -29,7 +29,8 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
-  const regularDiameter = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 88 : 156;
+  const { height, fontScale } = useWindowDimensions();
+  const regularDiameter = height < SHORT_WINDOW_HEIGHT * fontScale ? 88 : 156;
   const diameter = isCompact ? 56 : regularDiameter;
   return (
     <ScrollView

@@ -5,6 +5,7 @@ import { spacing } from '../theme/metrics';
 import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useFontScale } from './useFontScale';
 
 interface ListRowProps extends Omit<AppPressableProps, 'children'> {
   title: string;
@@ -26,15 +27,16 @@ export function ListRow({
   style,
   ...pressableProps
 }: ListRowProps): ReactNode {
+  const lineMultiplier = Math.round(useFontScale());
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2 * lineMultiplier}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="onSurfaceSubtle" numberOfLines={3}>
+          <AppText variant="caption" color="onSurfaceSubtle" numberOfLines={3 * lineMultiplier}>
             {subtitle}
           </AppText>
         ) : null}

@@ -6,6 +6,10 @@ import { radius, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextLink } from './TextLink';
+import { useFontScale } from './useFontScale';
+
+/** With less room than this for the text, the action wraps below it. */
+const MIN_TEXT_WIDTH = 160;
 
 interface NoticeProps {
   icon: IconName;
@@ -18,11 +22,12 @@ interface NoticeProps {
 export function Notice({ icon, title, message, tone = 'warning', action }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const { content, container } = TONE_COLORS[tone];
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[container] }]}>
       <Icon name={icon} color={content} />
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis }]}>
           <AppText variant="smallStrong" color={content}>
             {title}
           </AppText>
@@ -45,7 +50,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radius.control,
   },
-  // The action wraps below the text if the text would get narrower than its flexBasis.
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -54,5 +58,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

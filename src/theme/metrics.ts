@@ -15,5 +15,11 @@ export const CONTROL_HEIGHT = 48;
 /** Bottom padding that lets the last row scroll clear of the add button or the snackbar. */
 export const OVERLAY_CLEARANCE = 88;
 
+/** Text scale limit of body text. iOS goes past 3.5, where one word no longer fits a row. */
+export const MAX_FONT_SCALE = 2;
+
+/** Text scale limit of button labels, so that a footer leaves room above the keyboard. */
+export const BUTTON_MAX_FONT_SCALE = 1.5;
+
 /** Text scale limit for headers, badges and tiles, whose containers cannot grow or wrap. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

@@ -35,3 +35,10 @@ export const typography = {
 } satisfies Record<string, TextStyle & { fontFamily: keyof typeof FONT_ASSETS }>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Large variants grow less than body text, as in the text styles of both systems. */
+export const VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  headline: 1.4,
+  title: 1.6,
+};

@@ -1,8 +1,9 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { CONTROL_HEIGHT, radius, spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
+import { useFontScale } from '../useFontScale';
 import { FieldError } from './FieldError';
 
 const MIN_FIELD_WIDTH = 140;
@@ -63,7 +64,7 @@ export function InputFrame({
 
 /** Places fields side by side, and stacks them on a narrow screen or with large text. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   return (
     <View style={styles.row}>
       {Children.map(

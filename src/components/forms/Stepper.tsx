@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { type KeyboardTypeOptions, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type KeyboardTypeOptions, StyleSheet, View } from 'react-native';
 import { parseDecimal } from '../../domain/decimal';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 import { AppTextInput } from '../AppTextInput';
 import { IconButton } from '../IconButton';
+import { useFontScale } from '../useFontScale';
 import { InputFrame } from './FieldLayout';
 
 interface StepperProps {
@@ -30,7 +31,7 @@ export function Stepper({
   keyboardType = 'decimal-pad',
 }: StepperProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const value = parseDecimal(text) ?? 0;
 
   function stepValue(difference: number): void {

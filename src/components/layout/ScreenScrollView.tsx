@@ -4,7 +4,8 @@ import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
-import { OVERLAY_CLEARANCE, spacing } from '../../theme/metrics';
+import { BUTTON_MAX_FONT_SCALE, OVERLAY_CLEARANCE, spacing } from '../../theme/metrics';
+import { useFontScale } from '../useFontScale';
 
 /** Distance between the caret and the keyboard: room for the footer and a field error. */
 const KEYBOARD_CLEARANCE = 128;
@@ -21,10 +22,11 @@ export function ScreenScrollView({
   scrollViewRef,
   contentRef,
 }: ScreenScrollViewProps): ReactNode {
+  const footerScale = Math.min(useFontScale(), BUTTON_MAX_FONT_SCALE);
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_CLEARANCE * footerScale}
       keyboardShouldPersistTaps="handled"
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>

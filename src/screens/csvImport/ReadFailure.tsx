@@ -79,7 +79,7 @@ export function ReadFailure({ recordType, error, onPickFile }: ReadFailureProps)
       : describeReadError(isDiskFullError(error, files));
   return (
     <EmptyState icon="document-text-outline" {...text}>
-      <Button label="Choose another file" icon="folder-open-outline" onPress={onPickFile} />
+      <Button label="Choose another file" onPress={onPickFile} />
       <Button label="See column names" variant="text" onPress={() => showColumnGuide(recordType)} />
     </EmptyState>
   );

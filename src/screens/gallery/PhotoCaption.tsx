@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
+import { useFontScale } from '../../components/useFontScale';
 import { formatDate } from '../../domain/dates';
 import { formatPhotoTitle, type ViewerPhoto } from '../../domain/gallery';
 import { openSheet } from '../../stores/sheetStore';
@@ -12,7 +13,7 @@ const NOTE_LINE_COUNT = 2;
 
 /** Has the same height for every photo, because resizing the pager moves the photo. */
 export function PhotoCaption({ photo }: { photo: ViewerPhoto }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const noteHeight = NOTE_LINE_COUNT * typography.small.lineHeight * fontScale + spacing.md;
   const { stage } = photo;
   const title = formatPhotoTitle(photo);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenList } from '../../components/layout/ScreenList';
@@ -9,6 +9,9 @@ import { useKits } from '../../hooks/useKits';
 import { updateKitFilter } from '../../stores/kitFilterStore';
 import { spacing } from '../../theme/metrics';
 import { KIT_TILE_MARGIN, KitTile } from './KitTile';
+
+/** Scaled by the text size. In a narrower window, two columns would break names mid-word. */
+const MIN_TWO_COLUMN_WIDTH = 220;
 
 function renderKitTile({ item }: { item: KitWithCover }): ReactElement {
   return <KitTile kit={item} />;
@@ -54,13 +57,14 @@ function NoMatchingKits({ filter }: { filter: KitFilter }): ReactNode {
 
 export function KitGrid({ filter }: { filter: KitFilter }): ReactNode {
   const { rows, loadNextPage } = useKits(filter);
+  const { width, fontScale } = useWindowDimensions();
   if (rows.length === 0) {
     return <NoMatchingKits filter={filter} />;
   }
   return (
     <ScreenList
       data={rows}
-      numColumns={2}
+      numColumns={width < MIN_TWO_COLUMN_WIDTH * fontScale ? 1 : 2}
       keyExtractor={(kit) => kit.id}
       renderItem={renderKitTile}
       onEndReached={loadNextPage}

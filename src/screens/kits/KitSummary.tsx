@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { GradeBadge } from '../../components/GradeBadge';
 import { PhotoImage } from '../../components/PhotoImage';
+import { useFontScale } from '../../components/useFontScale';
 import { formatDate, formatTimestampAsDate } from '../../domain/dates';
 import type { Kit, KitWithCover } from '../../domain/kit';
 import { formatPrice } from '../../domain/price';
@@ -16,6 +17,8 @@ import { KitStatusButton } from './KitStatusButton';
 
 const MAX_HEADLINE_LENGTH = 40;
 const CARD_OVERLAP = 28;
+/** With less room than this for the grade, scale and series, the status wraps below them. */
+const MIN_CLASSIFICATION_WIDTH = 120;
 
 function KitCover({ kit }: { kit: KitWithCover }): ReactNode {
   const navigation = useNavigation();
@@ -68,18 +71,29 @@ function KitFacts({ kit }: { kit: Kit }): ReactNode {
   );
 }
 
+function KitClassification({ kit }: { kit: Kit }): ReactNode {
+  const flexBasis = MIN_CLASSIFICATION_WIDTH * useFontScale();
+  const details = joinDetails([kit.scale, kit.series]);
+  if (kit.grade === '' && details === '') {
+    return null;
+  }
+  return (
+    <View style={[styles.classification, { flexBasis }]}>
+      <GradeBadge grade={kit.grade} />
+      <AppText variant="small" color="onSurfaceVariant">
+        {details}
+      </AppText>
+    </View>
+  );
+}
+
 export function KitSummary({ kit }: { kit: KitWithCover }): ReactNode {
   return (
     <View>
       <KitCover kit={kit} />
       <Card style={styles.card}>
         <View style={styles.topRow}>
-          <View style={styles.classification}>
-            <GradeBadge grade={kit.grade} />
-            <AppText variant="small" color="onSurfaceVariant">
-              {joinDetails([kit.scale, kit.series])}
-            </AppText>
-          </View>
+          <KitClassification kit={kit} />
           <KitStatusButton kit={kit} />
         </View>
         <AppText
@@ -110,12 +124,13 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.md },
   topRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     marginBottom: -spacing.sm,
   },
   classification: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

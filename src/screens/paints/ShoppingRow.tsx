@@ -5,6 +5,7 @@ import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Swatch } from '../../components/Swatch';
+import { useFontScale } from '../../components/useFontScale';
 import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { useTheme } from '../../context/ThemeContext';
 import { formatPaintTitle, PAINT_FINISH_LABELS, PAINT_TYPE_LABELS } from '../../domain/paint';
@@ -33,6 +34,7 @@ export function ShoppingRow({ item, onBuy }: ShoppingRowProps): ReactNode {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const isNarrow = useIsNarrowWindow();
+  const maxLineCount = 2 * Math.round(useFontScale());
 
   const title = formatPaintTitle(item);
   const reason = getShoppingReason(item);
@@ -59,14 +61,14 @@ export function ShoppingRow({ item, onBuy }: ShoppingRowProps): ReactNode {
       >
         <Swatch hexColor={item.swatchHex} finish={item.finish} size={40} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" numberOfLines={maxLineCount}>
             {title}
           </AppText>
           <AppText variant="caption" color="onSurfaceSubtle">
             {details}
           </AppText>
           {kitText ? (
-            <AppText variant="caption" color="onSurface" numberOfLines={2}>
+            <AppText variant="caption" color="onSurface" numberOfLines={maxLineCount}>
               {kitText}
             </AppText>
           ) : null}

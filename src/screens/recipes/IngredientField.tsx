@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Card';
 import { LabeledField } from '../../components/forms/FieldLayout';
 import { Stepper } from '../../components/forms/Stepper';
 import { Icon } from '../../components/Icon';
+import { useFontScale } from '../../components/useFontScale';
 import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { MAX_PARTS, MIN_PARTS } from '../../domain/fieldSchemas';
 import { formatIngredientTitle } from '../../domain/mix';
@@ -35,7 +36,7 @@ export function IngredientField({
   onChange,
   onRemove,
 }: IngredientFieldProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isTitleInline = !useIsNarrowWindow();
   const title = formatIngredientTitle(paint);
   const roleLabel = PAINT_ROLE_LABELS[values.role];

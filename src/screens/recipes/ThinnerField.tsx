@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AppTextInput } from '../../components/AppTextInput';
 import { InputFrame, LabeledField } from '../../components/forms/FieldLayout';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { useFontScale } from '../../components/useFontScale';
 import type { NumberFieldValue } from '../../domain/mixForm';
 import { spacing } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
@@ -30,7 +31,7 @@ export function ThinnerField({
   onChange,
 }: ThinnerFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isDerived = derivedPercent !== null;
   const inputBounds = {
     flexGrow: 1,

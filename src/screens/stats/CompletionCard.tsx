@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { useFontScale } from '../../components/useFontScale';
 import { useTheme } from '../../context/ThemeContext';
 import { KIT_STATUS_LABELS, type KitCounts, type KitStatus } from '../../domain/kit';
 import { calculateCompletionRate } from '../../domain/stats';
@@ -20,7 +21,7 @@ const SEGMENTS: { status: KitStatus; color: ColorName }[] = [
 
 export function CompletionCard({ kitCounts }: { kitCounts: KitCounts }): ReactNode {
   const { colors } = useTheme();
-  const minWidth = MIN_LEGEND_ITEM_WIDTH * useWindowDimensions().fontScale;
+  const minWidth = MIN_LEGEND_ITEM_WIDTH * useFontScale();
   return (
     <ChartCard
       title="Completion rate"

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { useFontScale } from '../../components/useFontScale';
 import { useTheme } from '../../context/ThemeContext';
 import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
@@ -22,7 +23,7 @@ interface Metric {
 /** Tiles of equal width, side by side, or stacked if the longest value needs the room. */
 export function MetricTiles({ metrics }: { metrics: Metric[] }): ReactNode {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const characterCount = Math.max(MIN_CHARACTER_COUNT, ...metrics.map(({ value }) => value.length));
   const flexBasis = characterCount * CHARACTER_WIDTH * fontScale + 2 * TILE_PADDING;
   const valueVariant = characterCount > MAX_HEADLINE_CHARACTER_COUNT ? 'title' : 'headline';
