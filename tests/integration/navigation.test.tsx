@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createRecipeFixture } from '../helpers/fixtures';
 import { openRecipeList } from '../helpers/mixActions';
-import { createRecipeCollection } from '../helpers/mixFixtures';
+import { BLUE_PAINT, createRecipeCollection } from '../helpers/mixFixtures';
 import { renderApp } from '../helpers/renderApp';
-import { fillField, openTab, pressButton } from '../helpers/userActions';
+import { fillField, openTab, pressButton, selectOption } from '../helpers/userActions';
 
 /** Delivers both presses before the next render. */
 async function pressButtonTwice(name: string) {
@@ -74,4 +74,40 @@ it('continues to a stage with the recipe after adding the first kit', async () =
 
   expect(screen.getByRole('heading', { name: 'New stage' })).toBeOnTheScreen();
   expect(screen.getByText('Chest blue')).toBeOnTheScreen();
+});
+
+describe('deleting a paint that was opened as a duplicate', () => {
+  async function deleteDuplicateOfBlue() {
+    await fillField('Colour name', 'Blue');
+    await selectOption('Brand', BLUE_PAINT.brand);
+    await pressButton('Save paint');
+    await pressButton('Open it');
+    await pressButton('Delete paint');
+    await pressButton('Delete');
+  }
+
+  it('removes it from the selection of the paint picker', async () => {
+    await renderApp(createRecipeCollection());
+    await pressButton(/^Kestrel/);
+    await pressButton('Add stage');
+    await pressButton('Add paints');
+    await pressButton('New paint');
+
+    await deleteDuplicateOfBlue();
+
+    expect(screen.getByText('0 selected')).toBeOnTheScreen();
+  });
+
+  it('replaces its form lower in the stack with a message', async () => {
+    await renderApp({ paints: [BLUE_PAINT] });
+    await openTab('Paints');
+    await pressButton(/^Blue/);
+    await pressButton('Find a substitute');
+    await pressButton('Add paint');
+
+    await deleteDuplicateOfBlue();
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Paint deleted' })).toBeOnTheScreen();
+  });
 });

@@ -51,7 +51,7 @@ function KitFacts({ kit }: { kit: Kit }): ReactNode {
   if (facts.length === 0) {
     return null;
   }
-  const minWidth = facts.length === 4 ? '45%' : '30%';
+  const minWidth = facts.length === 3 ? '30%' : '45%';
   return (
     <View style={styles.facts}>
       {facts.map(({ label, text }) => (

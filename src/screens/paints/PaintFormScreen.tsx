@@ -1,7 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 import { Card, RowCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
+import { StackHeader } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
 import { PaintRow } from '../../components/PaintRow';
 import { describePaintDeletion, formatPaintTitle, type Paint } from '../../domain/paint';
 import { createPaintFormValues, paintFormSchema, toPaintFormValues } from '../../domain/paintForm';
@@ -10,7 +13,7 @@ import { usePaint, usePaintUsage } from '../../hooks/usePaints';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { RootScreenProps } from '../../navigation/types';
 import { deletePaint } from '../../operations/paintOperations';
-import { selectPaint } from '../../stores/paintSelectionStore';
+import { deselectPaint, selectPaint } from '../../stores/paintSelectionStore';
 import { showRecordSuccess } from '../../stores/snackbarStore';
 import { PaintColorCard } from './PaintColorCard';
 import { PaintIdentityCard } from './PaintIdentityCard';
@@ -66,6 +69,14 @@ function PaintForm({ navigation, route }: RootScreenProps<'PaintForm'>): ReactNo
     form.reset({ ...createPaintFormValues(isWishlisted), brand: paint.brand, type: paint.type });
   }
 
+  async function handleDelete(paint: Paint): ReturnType<typeof runDeletePaint> {
+    const result = await runDeletePaint(paint.id);
+    if (result.isSuccess) {
+      deselectPaint(paint.id);
+    }
+    return result;
+  }
+
   return (
     <FormScreen
       form={form}
@@ -81,7 +92,7 @@ function PaintForm({ navigation, route }: RootScreenProps<'PaintForm'>): ReactNo
               recordNoun: 'paint',
               recordName: formatPaintTitle(editedPaint),
               message: describePaintDeletion(usage),
-              onDelete: () => runDeletePaint(editedPaint.id),
+              onDelete: () => handleDelete(editedPaint),
             }
           : undefined
       }
@@ -120,5 +131,18 @@ function PaintForm({ navigation, route }: RootScreenProps<'PaintForm'>): ReactNo
 
 /** The key mounts a new form when `paintId` changes, without the question about discarding. */
 export function PaintFormScreen(props: RootScreenProps<'PaintForm'>): ReactNode {
-  return <PaintForm key={props.route.params.paintId} {...props} />;
+  const { paintId } = props.route.params;
+  const paint = usePaint(paintId);
+  if (paintId && !paint) {
+    return (
+      <Screen header={<StackHeader title="Paint" />}>
+        <EmptyState
+          icon="color-palette-outline"
+          title="Paint deleted"
+          message="This paint is no longer in your cabinet."
+        />
+      </Screen>
+    );
+  }
+  return <PaintForm key={paintId} {...props} />;
 }
