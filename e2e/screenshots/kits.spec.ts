@@ -81,6 +81,24 @@ test('kit detail', async ({ page }) => {
   await captureScreenshots(page, 'kit-detail-delete');
 });
 
+test('kit deleted from a screen above it', async ({ page }) => {
+  await openPreview(page, '?sample');
+  await pressButton(page, /^Kestrel Mk-II/);
+  for (const kitName of [/^Glacier Sentry/, /^Kestrel Mk-II/]) {
+    await pressButton(page, /^Open recipe: Chest blue/);
+    await pressButton(page, kitName);
+    await pressButton(page, 'Save stage');
+  }
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Delete kit');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Kit deleted' })).toBeVisible();
+  await captureScreenshots(page, 'kit-deleted');
+});
+
 test('missing photo', async ({ page }) => {
   await openPreview(page, '?sample');
   await pressButton(page, /^Glacier Sentry/);

@@ -104,3 +104,22 @@ test('paint form on a full disk', async ({ page }) => {
   await expect(page.getByText('Could not save — free some space')).toBeVisible();
   await captureScreenshots(page, 'paint-form-disk-full');
 });
+
+test('paint deleted from a screen above it', async ({ page }) => {
+  await openPreview(page);
+  await openTab(page, 'Paints');
+  await pressButton(page, 'Add paint');
+  await fillField(page, 'Colour name', 'Rust');
+  await pressButton(page, 'Save paint');
+  await pressButton(page, /^Rust/);
+  await pressButton(page, 'Find a substitute');
+  await pressButton(page, 'Add paint');
+  await fillField(page, 'Colour name', 'Rust');
+  await pressButton(page, 'Save paint');
+  await pressButton(page, 'Open it');
+  await pressButton(page, 'Delete paint');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Paint deleted' })).toBeVisible();
+  await captureScreenshots(page, 'paint-deleted');
+});
