@@ -138,21 +138,26 @@ describe('write failures', () => {
   function injectWriteFailure(failingIndex) {
     const writes = [];
 
-    function interceptWrites(target, methodName) {
+    function interceptWrites(target, methodName, statementSource) {
       const runMethod = target[methodName].bind(target);
-      target[methodName] = (sqlOrFile, ...otherArguments) => {
+      target[methodName] = (...methodArguments) => {
+        const sqlOrFile = statementSource ?? methodArguments[0];
         const isWrite = !/^(select|ROLLBACK)/.test(sqlOrFile);
         if (isWrite && writes.push(sqlOrFile) - 1 === failingIndex) {
           throw new Error(`Injected failure of ${methodName}`);
         }
-        return runMethod(sqlOrFile, ...otherArguments);
+        return runMethod(...methodArguments);
       };
+      return target;
     }
 
+    const { connection } = context.database;
+    const { prepareSync } = connection;
     interceptWrites(files, 'moveFile');
     interceptWrites(files, 'writeBase64');
-    interceptWrites(context.database.connection, 'execSync');
-    interceptWrites(context.database.connection, 'prepareSync');
+    interceptWrites(connection, 'execSync');
+    connection.prepareSync = (source) =>
+      interceptWrites(prepareSync(source), 'executeForRawResultSync', source);
     return writes;
   }
 

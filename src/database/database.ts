@@ -23,25 +23,36 @@ function finalizeFailedStatement(statement: SqliteStatement): void {
   }
 }
 
-/** Prepares `source`, reads every row and finalizes the statement exactly once. */
-export function executeStatement(
+/** Prepares `source`, passes it to `runStatement` and finalizes it exactly once. */
+export function runWithStatement<Result>(
   connection: SqliteConnection,
   source: string,
-  parameters: SqliteValue[] = [],
-): SqliteExecution {
+  runStatement: (statement: SqliteStatement) => Result,
+): Result {
   const statement = connection.prepareSync(source);
-  let execution: SqliteExecution;
-  let rows: unknown[];
+  let result: Result;
   try {
-    execution = statement.executeForRawResultSync(parameters);
-    rows = execution.getAllSync();
+    result = runStatement(statement);
   } catch (error) {
     finalizeFailedStatement(statement);
     throw error;
   }
   statement.finalizeSync();
-  const { changes, lastInsertRowId } = execution;
-  return { changes, lastInsertRowId, getAllSync: () => rows };
+  return result;
+}
+
+/** Executes `source` and reads every row before the statement is finalized. */
+export function executeStatement(
+  connection: SqliteConnection,
+  source: string,
+  parameters: SqliteValue[] = [],
+): SqliteExecution {
+  return runWithStatement(connection, source, (statement) => {
+    const execution = statement.executeForRawResultSync(parameters);
+    const rows = execution.getAllSync();
+    const { changes, lastInsertRowId } = execution;
+    return { changes, lastInsertRowId, getAllSync: () => rows };
+  });
 }
 
 /**

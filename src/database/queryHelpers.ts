@@ -1,7 +1,8 @@
-import { and, count, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, count, fillPlaceholders, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { parseSearchTerms } from '../domain/textKeys';
-import type { Database } from './database';
+import type { SqliteValue } from '../services/sqliteConnection';
+import { type Database, runWithStatement } from './database';
 
 export interface Page {
   limit: number;
@@ -29,7 +30,7 @@ export function countRows(database: Database, table: SQLiteTable, condition?: SQ
   return database.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
 }
 
-/** Builds the INSERT once and binds each row, which stays below SQLite's parameter limit. */
+/** Prepares the INSERT once and binds each row, which stays below SQLite's parameter limit. */
 export function insertRows<Table extends SQLiteTable>(
   database: Database,
   table: Table,
@@ -38,8 +39,10 @@ export function insertRows<Table extends SQLiteTable>(
   const placeholders = Object.fromEntries(
     Object.keys(getTableColumns(table)).map((name) => [name, sql.placeholder(name)]),
   ) as SQLiteInsertValue<Table>;
-  const statement = database.insert(table).values(placeholders).prepare();
-  for (const row of rows) {
-    statement.run(row);
-  }
+  const query = database.insert(table).values(placeholders).toSQL();
+  runWithStatement(database.connection, query.sql, (statement) => {
+    for (const row of rows) {
+      statement.executeForRawResultSync(fillPlaceholders(query.params, row) as SqliteValue[]);
+    }
+  });
 }
