@@ -37,8 +37,19 @@ const CURRENCY_ALIASES: Record<string, string[]> = {
   ZAR: ['r', 'rand'],
 };
 
-/** A Unicode currency sign with an optional country prefix, or the shape of an ISO 4217 code. */
-const CURRENCY_SHAPE_PATTERN = /^(?:[A-Z]{0,3} ?\p{Sc}|[A-Z]{3})$/u;
+/** The other ISO 4217 codes in use. Not any three capitals qualify: "10 OFF" is not a price. */
+const OTHER_CURRENCY_CODES = `
+  AED AFN ALL AMD AOA AWG AZN BAM BBD BDT BGN BHD BIF BMD BND BOB BSD BTN BWP BYN BZD CDF COP CRC
+  CUP CVE DJF DOP DZD EGP ERN ETB FJD FKP GEL GHS GIP GMD GNF GTQ GYD HNL HTG IQD IRR ISK JMD JOD
+  KES KGS KHR KMF KPW KWD KYD KZT LAK LBP LKR LRD LSL LYD MAD MDL MGA MKD MMK MNT MOP MRU MUR MVR
+  MWK MZN NAD NGN NIO NPR OMR PAB PEN PGK PKR PYG QAR RSD RWF SAR SBD SCR SDG SHP SLE SOS SRD SSP
+  STN SYP SZL TJS TMT TND TOP TTD TZS UGX UYU UZS VES VUV WST XAF XCD XCG XOF XPF YER ZMW ZWG
+`
+  .trim()
+  .split(/\s+/);
+
+/** A Unicode currency sign with an optional country prefix. */
+const CURRENCY_SIGN_PATTERN = /^[A-Z]{0,3} ?\p{Sc}$/u;
 
 function normalizeCurrencyLabel(label: string): string {
   return label.normalize('NFKC').toLowerCase().replace(/[\s.]/g, '');
@@ -62,7 +73,11 @@ export function isKnownCurrency(label: string): boolean {
 }
 
 export function isCurrencyLabel(label: string): boolean {
-  return CURRENCY_SHAPE_PATTERN.test(label) || isKnownCurrency(label);
+  return (
+    CURRENCY_SIGN_PATTERN.test(label) ||
+    OTHER_CURRENCY_CODES.includes(label) ||
+    isKnownCurrency(label)
+  );
 }
 
 /** Returns whether two symbols, codes or names can denote one currency, such as "USD" and "$". */

@@ -27,6 +27,7 @@ describe('parsePrice', () => {
     ['US $37.99', 3799],
     ['$20 CAD', 2000],
     ['3,240yen', 324000],
+    ['45 PEN', 4500],
     ['0', 0],
   ])('reads %s as %d minor units', (text, expectedPriceMinor) => {
     expect(parsePrice(text, '$')?.priceMinor).toBe(expectedPriceMinor);
@@ -42,6 +43,7 @@ describe('parsePrice', () => {
     '1,23,4',
     '1.299.50',
     'about 30',
+    '10 OFF',
     '5k',
     '10-20',
     '¥',
