@@ -74,6 +74,10 @@ export class MemoryFileStorage implements FileStorage {
       .map((uri) => uri.slice(directoryUri.length));
   }
 
+  async readDirectory(directory: StorageDirectory): Promise<string[]> {
+    return this.listFileNames(directory);
+  }
+
   getAvailableBytes(): number {
     return this.availableBytes;
   }

@@ -12,8 +12,8 @@ export interface ExportedBackup extends WriteSummary {
 }
 
 /** Keeps the cache at one backup. Share cards in the same directory remain. */
-function deletePreviousBackups(files: FileStorage): void {
-  for (const name of files.listFileNames('exports')) {
+async function deletePreviousBackups(files: FileStorage): Promise<void> {
+  for (const name of await files.readDirectory('exports')) {
     if (name.startsWith(BACKUP_FILE_PREFIX)) {
       files.deleteFile({ directory: 'exports', name });
     }
@@ -30,7 +30,7 @@ export async function exportBackup(
   task: Task,
 ): Promise<ExportedBackup> {
   const { files } = services;
-  deletePreviousBackups(files);
+  await deletePreviousBackups(files);
   assertFreeSpace(files, expectedBytes);
 
   const currentTime = services.getCurrentTime();

@@ -79,12 +79,12 @@ export function discardImport(context: OperationContext, prepared: PreparedImpor
 }
 
 /** Returns the names of the photo files that the new rows do not reference. */
-function replaceRows(
+async function replaceRows(
   { database, services }: OperationContext,
   { collection, currencySymbol }: PreparedImport,
-): string[] {
+): Promise<string[]> {
   const importedFileUris = new Set(collection.photos.map((photo) => photo.fileUri));
-  const fileUris = services.files.listFileNames('photos');
+  const fileUris = await services.files.readDirectory('photos');
   runTransaction(database, () => {
     deleteCollection(database);
     deleteDraft(database);
@@ -101,7 +101,7 @@ export async function commitImport(
 ): Promise<void> {
   let obsoleteFileUris: string[];
   try {
-    obsoleteFileUris = replaceRows(context, prepared);
+    obsoleteFileUris = await replaceRows(context, prepared);
   } catch (error) {
     await discardImport(context, prepared);
     throw error;

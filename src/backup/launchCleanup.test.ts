@@ -116,12 +116,12 @@ it('keeps a file that gets a row after the directory is listed', async () => {
 });
 
 it('does not list the photo directory during the first seconds', async () => {
-  const listFileNames = jest.spyOn(files, 'listFileNames');
+  const readDirectory = jest.spyOn(files, 'readDirectory');
 
   startCleanupAfter(HOUR_MS);
   await jest.advanceTimersByTimeAsync(5000);
 
-  expect(listFileNames).not.toHaveBeenCalledWith('photos');
+  expect(readDirectory).not.toHaveBeenCalledWith('photos');
 });
 
 it.each([

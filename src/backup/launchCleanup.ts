@@ -28,8 +28,9 @@ const QUERY_BATCH_SIZE = 500;
  */
 const launchedServices = new WeakSet<PlatformServices>();
 
-function listFiles(files: FileStorage, directory: StorageDirectory): StoredFile[] {
-  return files.listFileNames(directory).map((name) => ({ directory, name }));
+async function listFiles(files: FileStorage, directory: StorageDirectory): Promise<StoredFile[]> {
+  const names = await files.readDirectory(directory);
+  return names.map((name) => ({ directory, name }));
 }
 
 function isModifiedBefore(files: FileStorage, file: StoredFile, timeMs: number): boolean {
@@ -49,7 +50,7 @@ async function findUnreferencedPhotoFiles({
   database,
   services,
 }: OperationContext): Promise<string[]> {
-  const fileUris = services.files.listFileNames('photos');
+  const fileUris = await services.files.readDirectory('photos');
   const unreferencedFileUris: string[] = [];
   for (let offset = 0; offset < fileUris.length; offset += QUERY_BATCH_SIZE) {
     const batch = fileUris.slice(offset, offset + QUERY_BATCH_SIZE);
@@ -77,7 +78,10 @@ async function deleteOrphanedFiles(context: OperationContext, task: Task): Promi
   const { files, getCurrentTime } = context.services;
   const launchTimeMs = getCurrentTime().getTime();
   // These directories hold a few files. Listing them now excludes every file of this launch.
-  const cacheFiles = [...listFiles(files, 'imports'), ...listFiles(files, 'exports')];
+  const cacheFiles = [
+    ...(await listFiles(files, 'imports')),
+    ...(await listFiles(files, 'exports')),
+  ];
   await waitForTimeout(START_DELAY_MS);
   await task.yieldIfDue();
 

@@ -1,4 +1,5 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { fileStorage } from './fileStorage';
 
@@ -54,16 +55,18 @@ describe('getFileInfo', () => {
   });
 });
 
-describe('listFileNames', () => {
-  it('returns no names for a missing directory', () => {
-    expect(fileStorage.listFileNames('exports')).toEqual([]);
+describe('readDirectory', () => {
+  it('returns no names for a missing directory', async () => {
+    expect(await fileStorage.readDirectory('exports')).toEqual([]);
   });
 
-  it('returns the names in one directory', () => {
+  it('reads an existing directory asynchronously', async () => {
     writeText({ directory: 'exports', name: 'backup.json' }, 'abc');
-    writeText({ directory: 'imports', name: 'kits.csv' }, 'abc');
+    readDirectoryAsync.mockImplementationOnce(async (uri) =>
+      new Directory(uri).list().map((file) => file.name),
+    );
 
-    expect(fileStorage.listFileNames('exports')).toEqual(['backup.json']);
+    expect(await fileStorage.readDirectory('exports')).toEqual(['backup.json']);
   });
 });
 

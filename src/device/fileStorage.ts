@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import type { FileStorage, StorageDirectory, StoredFile } from '../services/fileStorage';
 
@@ -48,9 +49,10 @@ export const fileStorage: FileStorage = {
     return exists ? { sizeBytes: size ?? 0, modifiedAtMs: modificationTime ?? 0 } : null;
   },
 
-  listFileNames(directory) {
-    // list() would create a native object for each of thousands of photos.
-    return resolveDirectory(directory).info().files ?? [];
+  async readDirectory(directory) {
+    const { exists, uri } = resolveDirectory(directory);
+    // Directory.list and Directory.info block JavaScript while they stat each of thousands of photos.
+    return exists ? readDirectoryAsync(uri) : [];
   },
 
   getAvailableBytes() {
