@@ -78,16 +78,16 @@ async function deleteOrphanedFiles(context: OperationContext, task: Task): Promi
   const { files, getCurrentTime } = context.services;
   const launchTimeMs = getCurrentTime().getTime();
   // These directories hold a few files. Listing them now excludes every file of this launch.
-  const cacheFiles = [
-    ...(await listFiles(files, 'imports')),
-    ...(await listFiles(files, 'exports')),
-  ];
+  const cacheListings = await Promise.all([
+    listFiles(files, 'imports'),
+    listFiles(files, 'exports'),
+  ]);
   await waitForTimeout(START_DELAY_MS);
   await task.yieldIfDue();
 
   // Throws before any deletion if the database or the draft is unreadable.
   getDraft(context.database);
-  for (const file of cacheFiles) {
+  for (const file of cacheListings.flat()) {
     if (isStaleCacheFile(files, file, launchTimeMs)) {
       files.deleteFile(file);
     }
