@@ -24,3 +24,8 @@ export interface Photo extends PhotoFile, PhotoOwner {
   sortIndex: number;
   createdAt: Timestamp;
 }
+
+/** A backup from another program can give an unknown size as 0, which counts as a square. */
+export function getAspectRatio({ width, height }: ImageSize): number {
+  return width > 0 && height > 0 ? width / height : 1;
+}

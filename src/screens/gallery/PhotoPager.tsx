@@ -11,6 +11,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PhotoImage } from '../../components/PhotoImage';
 import type { ViewerPhoto } from '../../domain/gallery';
+import { getAspectRatio } from '../../domain/photo';
 import { spacing } from '../../theme/metrics';
 import { useLayoutSize } from './useLayoutSize';
 
@@ -66,7 +67,8 @@ export function PhotoPager({ photos, onDismiss, ...galleryProps }: PhotoPagerPro
             allowDownscaling={false}
             placeholder={<MissingPhoto />}
             // The library limits panning to the size of this view.
-            style={fitContainer(photo.width / photo.height, pagerSize)}
+            style={fitContainer(getAspectRatio(photo), pagerSize)}
+            contentFit="contain"
           />
         )}
       />
