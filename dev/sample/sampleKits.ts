@@ -5,7 +5,7 @@ import type { SamplePhotoName } from './samplePhotos';
 
 // Dates are relative to today, so that the charts always have recent data.
 
-export interface SampleStage {
+interface SampleStage {
   type: StageType;
   daysAgo: number;
   note: string;

@@ -71,7 +71,7 @@ export const SAMPLE_PAINT_RANGES: SamplePaintRange[] = [
 ];
 
 /** The first paint of a mix is its base. */
-export type SampleMix = [paintName: string, parts: number][];
+type SampleMix = [paintName: string, parts: number][];
 
 interface SampleRecipe {
   mix: SampleMix;

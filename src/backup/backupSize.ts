@@ -4,7 +4,7 @@ import {
   listLatestFileUris,
 } from '../database/collectionRepository';
 import type { Database } from '../database/database';
-import { sumNumbers } from '../domain/ratio';
+import { sumNumbers } from '../domain/numbers';
 import { locatePhotoFile } from '../photos/photoFiles';
 import type { FileStorage } from '../services/fileStorage';
 import type { Task } from './task';

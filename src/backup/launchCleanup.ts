@@ -1,12 +1,13 @@
 import { findUnreferencedFileUris } from '../database/collectionRepository';
 import { getDraft } from '../database/draftRepository';
+import { waitForTimeout } from '../domain/waitForTimeout';
 import type { OperationContext } from '../operations/operationContext';
 import { deleteUnreferencedPhotoFiles } from '../operations/photoOperations';
 import { locatePhotoFile } from '../photos/photoFiles';
 import type { FileStorage, StorageDirectory, StoredFile } from '../services/fileStorage';
 import type { PlatformServices } from '../services/platformServices';
 import { PARTIAL_FILE_SUFFIX } from './backupFormat';
-import { createTask, type Task, TaskCanceledError, waitForTimeout } from './task';
+import { createTask, type Task, TaskCanceledError } from './task';
 
 /** Keeps file I/O off the JavaScript thread while the first screen renders. */
 const START_DELAY_MS = 10_000;

@@ -1,3 +1,5 @@
+import { waitForTimeout } from '../domain/waitForTimeout';
+
 /** A timer costs up to a frame in React Native, so a task yields by elapsed time, not per step. */
 const TIME_SLICE_MS = 50;
 
@@ -23,10 +25,6 @@ interface TaskOptions {
 }
 
 export class TaskCanceledError extends Error {}
-
-export function waitForTimeout(durationMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
-}
 
 export function createTask({ signal, onProgress }: TaskOptions = {}): Task {
   let sliceStartMs = performance.now();

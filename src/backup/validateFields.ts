@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { textSchema } from '../domain/fieldSchemas';
-import { sumNumbers } from '../domain/ratio';
+import { sumNumbers } from '../domain/numbers';
 import { BackupError } from './backupError';
 import { type BackupContent, TABLE_NAMES, type TableName } from './backupFormat';
 import type { BackupFields } from './backupParser';

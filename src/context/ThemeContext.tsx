@@ -3,7 +3,7 @@ import { useColorScheme } from 'react-native';
 import type { ThemeMode } from '../domain/settings';
 import { darkColors, lightColors, type ThemeColors } from '../theme/colors';
 
-export interface Theme {
+interface Theme {
   colorScheme: 'light' | 'dark';
   colors: ThemeColors;
 }

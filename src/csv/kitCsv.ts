@@ -1,5 +1,5 @@
 import type { KitIdentity } from '../database/identityRepository';
-import { sumNumbers } from '../domain/ratio';
+import { sumNumbers } from '../domain/numbers';
 import { type CsvDate, type DateOrder, detectDateOrder } from './csvDates';
 import { CsvFileError } from './csvErrors';
 import { type CsvPreview, readEntries, summarizeColumns } from './csvPreview';

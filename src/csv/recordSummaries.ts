@@ -1,4 +1,4 @@
-import { sumNumbers } from '../domain/ratio';
+import { sumNumbers } from '../domain/numbers';
 import { type CsvDate, isAmbiguousDate } from './csvDates';
 import { listKitDates } from './kitCsv';
 import type { CsvKit } from './kitRow';

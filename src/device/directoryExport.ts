@@ -1,4 +1,5 @@
 import { Directory, type File } from 'expo-file-system';
+import { waitForTimeout } from '../domain/waitForTimeout';
 import type { StoredFile } from '../services/fileStorage';
 import { fileStorage } from './fileStorage';
 import { createLaunchGuard } from './launchGuard';
@@ -20,10 +21,6 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 /**
  * Appends in chunks because the alternatives are unsafe for a `content://` destination. Garbage
  * collection can close a FileHandle's descriptor, and File.copy does not return the document that
@@ -35,7 +32,7 @@ async function appendFile(source: StoredFile, destination: File): Promise<void> 
     let chunk = reader.readBytes(COPY_CHUNK_BYTES);
     while (chunk.length > 0) {
       destination.write(chunk, { append: true });
-      await yieldToEventLoop();
+      await waitForTimeout(0);
       chunk = reader.readBytes(COPY_CHUNK_BYTES);
     }
   } finally {

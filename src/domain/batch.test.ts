@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createIngredientFixture } from '../../tests/helpers/mixFixtures';
 import { calculateBatchAmounts, formatBatchAmount, parseBatchSize } from './batch';
-import { sumNumbers } from './ratio';
+import { sumNumbers } from './numbers';
 
 function createRecipeMix(paintParts, thinnerPercent) {
   return { ingredients: paintParts.map((parts) => createIngredientFixture(parts)), thinnerPercent };

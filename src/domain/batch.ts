@@ -1,6 +1,7 @@
 import { parseDecimal } from './decimal';
 import { isThinner, sumParts } from './mix';
-import { apportionTotal, roundDecimals } from './ratio';
+import { roundDecimals } from './numbers';
+import { apportionTotal } from './ratio';
 import type { RecipeMix } from './recipe';
 import { formatCount } from './textFormat';
 

@@ -1,5 +1,6 @@
+import { roundDecimals, sumNumbers } from './numbers';
 import { formatPaintTitle, type Paint, type PaintRole } from './paint';
-import { normalizeRatio, roundDecimals, sumNumbers } from './ratio';
+import { normalizeRatio } from './ratio';
 
 export interface Portion {
   parts: number | null;

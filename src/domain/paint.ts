@@ -1,5 +1,5 @@
 import type { Timestamp } from './dates';
-import { formatCount } from './textFormat';
+import { formatCount, joinDetails } from './textFormat';
 
 export const PAINT_TYPES = ['lacquer', 'water', 'enamel', 'other'] as const;
 export type PaintType = (typeof PAINT_TYPES)[number];
@@ -100,6 +100,15 @@ export const EMPTY_PAINT_FILTER: PaintFilter = {
 /** Returns text such as "L-05 Cobalt Blue". */
 export function formatPaintTitle({ code, name }: Pick<Paint, 'code' | 'name'>): string {
   return [code, name].filter(Boolean).join(' ');
+}
+
+/** Returns text such as "Kumo · Lacquer · Gloss". */
+export function formatPaintDetails({
+  brand,
+  type,
+  finish,
+}: Pick<Paint, 'brand' | 'type' | 'finish'>): string {
+  return joinDetails([brand, PAINT_TYPE_LABELS[type], PAINT_FINISH_LABELS[finish]]);
 }
 
 export function formatBrand(brand: string): string {

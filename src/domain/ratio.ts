@@ -1,15 +1,9 @@
+import { sumNumbers } from './numbers';
+
 const MAX_RATIO_TERM = 100;
 
 /** Absorbs binary rounding error. Two-decimal parts miss an integer by at least 0.0001. */
 const INTEGER_TOLERANCE = 1e-6;
-
-export function sumNumbers(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-export function roundDecimals(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
-}
 
 /** Reduces `parts` to the smallest integer ratio. Returns `parts` if a term would exceed 100. */
 export function normalizeRatio(parts: number[]): number[] {

@@ -8,8 +8,9 @@ import {
   type Mix,
   sumParts,
 } from './mix';
+import { roundDecimals, sumNumbers } from './numbers';
 import { PAINT_ROLE_LABELS, type PaintRole } from './paint';
-import { normalizeRatio, roundDecimals, sumNumbers } from './ratio';
+import { normalizeRatio } from './ratio';
 import { joinDetails } from './textFormat';
 
 export interface Recipe {

@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../context/DependenciesContext';
 import { showError } from '../stores/snackbarStore';
+import { useExclusiveAction } from './useExclusiveAction';
 
 interface PhotoPickerOptions {
   getSelectionLimit: () => number;
@@ -27,25 +28,17 @@ export function usePhotoPicker({
   const services = useServices();
   const { photoPicker } = services;
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const isPickingRef = useRef(false);
 
-  async function runPicker(
-    pickPhotos: () => Promise<string[]>,
-    failureText: string,
-  ): Promise<void> {
-    if (isPickingRef.current) {
-      return;
-    }
-    isPickingRef.current = true;
-    try {
-      onBeforeLeave();
-      await onPicked(await pickPhotos());
-    } catch {
-      showError(failureText);
-    } finally {
-      isPickingRef.current = false;
-    }
-  }
+  const runPicker = useExclusiveAction(
+    async (pickPhotos: () => Promise<string[]>, failureText: string) => {
+      try {
+        onBeforeLeave();
+        await onPicked(await pickPhotos());
+      } catch {
+        showError(failureText);
+      }
+    },
+  );
 
   async function launchCamera(): Promise<string[]> {
     const isGranted = await photoPicker.requestCameraAccess();

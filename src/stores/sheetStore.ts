@@ -12,7 +12,7 @@ export interface SheetState {
   dismiss: () => void;
 }
 
-export interface SheetOptions<Result> {
+interface SheetOptions<Result> {
   title: string;
   /** Called once. Content that changes holds its own state or reads a store. */
   renderContent: (close: (result: Result | null) => void) => ReactNode;
@@ -20,7 +20,7 @@ export interface SheetOptions<Result> {
   isDismissible?: boolean;
 }
 
-export interface SheetHandle<Result> {
+interface SheetHandle<Result> {
   /** Resolves with null if the sheet is dismissed. */
   result: Promise<Result | null>;
   dismiss: () => void;

@@ -1,10 +1,10 @@
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createResettableStore } from './resettableStore';
 
-export const SNACKBAR_TIMEOUT_MS = 5000;
+const SNACKBAR_TIMEOUT_MS = 5000;
 const MAX_RECORD_NAME_LENGTH = 32;
 
-export interface SnackbarMessage {
+interface SnackbarMessage {
   text: string;
   tone: 'success' | 'error';
   onUndo?: () => void;

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type KeyboardTypeOptions, StyleSheet, View } from 'react-native';
 import { parseDecimal } from '../../domain/decimal';
+import { roundDecimals } from '../../domain/numbers';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 import { AppTextInput } from '../AppTextInput';
@@ -36,8 +37,8 @@ export function Stepper({
 
   function stepValue(difference: number): void {
     const steppedValue = Math.min(Math.max(value + difference, minimum), maximum);
-    // toFixed removes binary rounding error: 1.1 - 1 is 0.10000000000000009.
-    onChange(String(Number(steppedValue.toFixed(2))));
+    // Rounding removes floating-point error: 1.1 - 1 is 0.10000000000000009.
+    onChange(String(roundDecimals(steppedValue, 2)));
   }
 
   const buttonProps = { iconSize: 18, color: 'onSurface' } as const;

@@ -6,16 +6,29 @@ import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { ListRow } from '../ListRow';
 import { type FieldBinding, useField } from './useField';
 
-interface SwitchRowProps {
+interface SwitchFieldProps<Values extends FieldValues> extends FieldBinding<Values, boolean> {
   label: string;
   description?: string;
-  isOn: boolean;
-  onChange: (isOn: boolean) => void;
+  /** Called after the user has toggled the switch. */
+  onChange?: (isOn: boolean) => void;
 }
 
-/** The whole row is the control. Inside a form, use `SwitchField`. */
-export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps): ReactNode {
+/** The whole row is the control. */
+export function SwitchField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  description,
+  onChange,
+}: SwitchFieldProps<Values>): ReactNode {
   const { colors } = useTheme();
+  const { value: isOn, setValue } = useField<Values, boolean>({ control, name });
+
+  function handlePress(): void {
+    setValue(!isOn);
+    onChange?.(!isOn);
+  }
+
   return (
     <ListRow
       role="switch"
@@ -24,7 +37,7 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
       accessibilityHint={description}
       title={label}
       subtitle={description}
-      onPress={() => onChange(!isOn)}
+      onPress={handlePress}
       style={styles.row}
       trailing={
         <View aria-hidden style={styles.indicator}>
@@ -37,29 +50,6 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
       }
     />
   );
-}
-
-interface SwitchFieldProps<Values extends FieldValues> extends FieldBinding<Values, boolean> {
-  label: string;
-  description?: string;
-  /** Called after the user has toggled the switch. */
-  onChange?: (isOn: boolean) => void;
-}
-
-export function SwitchField<Values extends FieldValues>({
-  control,
-  name,
-  onChange,
-  ...rowProps
-}: SwitchFieldProps<Values>): ReactNode {
-  const { value, setValue } = useField<Values, boolean>({ control, name });
-
-  function handleChange(isOn: boolean): void {
-    setValue(isOn);
-    onChange?.(isOn);
-  }
-
-  return <SwitchRow {...rowProps} isOn={value} onChange={handleChange} />;
 }
 
 const styles = StyleSheet.create({

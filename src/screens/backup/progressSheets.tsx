@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
-import { createTask, type Task, type TaskProgress, waitForTimeout } from '../../backup/task';
+import { createTask, type Task, type TaskProgress } from '../../backup/task';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useTheme } from '../../context/ThemeContext';
+import { waitForTimeout } from '../../domain/waitForTimeout';
 import type { PlatformServices } from '../../services/platformServices';
 import { openSheet } from '../../stores/sheetStore';
 import { spacing } from '../../theme/metrics';

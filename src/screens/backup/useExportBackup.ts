@@ -2,12 +2,12 @@ import { measureBackupBytes } from '../../backup/backupSize';
 import { exportBackup, recordExportTime } from '../../backup/exportBackup';
 import { requestConfirmation } from '../../components/sheets/showDialog';
 import { useDependencies } from '../../context/DependenciesContext';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useOperation } from '../../hooks/useOperation';
 import { formatFileSize } from './backupMessages';
 import { deliverBackupFile } from './deliverBackupFile';
 import { runWithProgressSheet } from './progressSheets';
 import { showFailureDialog } from './showFailureDialog';
-import { useExclusiveAction } from './useExclusiveAction';
 
 const LARGE_BACKUP_BYTES = 200_000_000;
 

@@ -5,13 +5,13 @@ import { commitImport, discardImport, prepareImport } from '../../backup/importB
 import { useDependencies } from '../../context/DependenciesContext';
 import { countCollection } from '../../database/collectionRepository';
 import { refreshQueries } from '../../hooks/queryClient';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import type { OperationContext } from '../../operations/operationContext';
 import { resetStores } from '../../stores/resettableStore';
 import { showSuccess } from '../../stores/snackbarStore';
 import { confirmImport } from './confirmImport';
 import { runWithBusySheet, runWithProgressSheet } from './progressSheets';
 import { showFailureDialog } from './showFailureDialog';
-import { useExclusiveAction } from './useExclusiveAction';
 
 /** Picks a file, reads it, asks and replaces. Resolves with whether the data was replaced. */
 async function runImport(context: OperationContext): Promise<boolean> {

@@ -7,7 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { matchColor, type PaintMatch } from '../../domain/colorMatch';
 import type { MatchCandidate } from '../../domain/matchCandidate';
 import type { MixMatch } from '../../domain/mixSearch';
-import { formatPaintTitle, PAINT_FINISH_LABELS, PAINT_TYPE_LABELS } from '../../domain/paint';
+import { formatPaintDetails, formatPaintTitle, PAINT_TYPE_LABELS } from '../../domain/paint';
 import { joinDetails } from '../../domain/textFormat';
 import { ComparisonSwatch } from './ComparisonSwatch';
 import { MatchRow } from './MatchRow';
@@ -18,12 +18,12 @@ interface ResultRowProps<Match> {
 }
 
 function PaintMatchRow({ match, targetHex }: ResultRowProps<PaintMatch>): ReactNode {
-  const { brand, type, finish, swatchHex } = match.paint;
+  const { swatchHex } = match.paint;
   return (
     <MatchRow
       swatch={<ComparisonSwatch targetHex={targetHex} matchHex={swatchHex} />}
       titles={[formatPaintTitle(match.paint)]}
-      subtitle={joinDetails([brand, PAINT_TYPE_LABELS[type], PAINT_FINISH_LABELS[finish]])}
+      subtitle={formatPaintDetails(match.paint)}
       difference={match.difference}
     />
   );

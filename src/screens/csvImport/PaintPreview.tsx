@@ -7,7 +7,7 @@ import { addCsvPaints } from '../../csv/csvImport';
 import type { PaintCsvPreview } from '../../csv/paintCsv';
 import type { CsvPaint } from '../../csv/paintRow';
 import { summarizePaints } from '../../csv/recordSummaries';
-import { formatPaintTitle, PAINT_FINISH_LABELS, PAINT_TYPE_LABELS } from '../../domain/paint';
+import { formatPaintDetails, formatPaintTitle } from '../../domain/paint';
 import { formatCount, formatInteger, joinDetails } from '../../domain/textFormat';
 import { useOperation } from '../../hooks/useOperation';
 import type { RecordRowProps } from './PreviewRows';
@@ -15,10 +15,10 @@ import { PreviewScreen } from './PreviewScreen';
 import { useRecordSelection } from './useRecordSelection';
 
 function getRowProps(paint: CsvPaint): RecordRowProps {
-  const { brand, type, finish, swatchHex, swatchSource } = paint;
+  const { finish, swatchHex, swatchSource } = paint;
   return {
     title: formatPaintTitle(paint),
-    subtitle: joinDetails([brand, PAINT_TYPE_LABELS[type], PAINT_FINISH_LABELS[finish]]),
+    subtitle: formatPaintDetails(paint),
     leading: <Swatch hexColor={swatchHex} finish={finish} />,
     trailing:
       swatchSource === 'hex' ? (

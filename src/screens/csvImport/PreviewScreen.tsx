@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/layout/Screen';
 import type { CsvPreview, CsvRecordType } from '../../csv/csvPreview';
 import { formatCount } from '../../domain/textFormat';
+import { waitForTimeout } from '../../domain/waitForTimeout';
 import type { OperationResult } from '../../operations/operationContext';
 import { resetStores } from '../../stores/resettableStore';
 import { showSuccess } from '../../stores/snackbarStore';
@@ -51,7 +52,7 @@ export function PreviewScreen<CsvRecord>({
     isLockedRef.current = true;
     setIsAdding(true);
     // The transaction blocks JavaScript, so the busy state has to render before it starts.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForTimeout(0);
     const { isSuccess } = await onAdd();
     if (!isSuccess) {
       isLockedRef.current = false;

@@ -4,6 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { TextLink } from '../../components/TextLink';
 import { useTheme } from '../../context/ThemeContext';
+import { sumNumbers } from '../../domain/numbers';
 import { formatBrand } from '../../domain/paint';
 import type { BrandCount } from '../../domain/stats';
 import { formatCount, formatInteger } from '../../domain/textFormat';
@@ -49,7 +50,7 @@ export function BrandCountsCard({ brandCounts }: { brandCounts: BrandCount[] }):
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleCounts = isExpanded ? brandCounts : brandCounts.slice(0, COLLAPSED_BRAND_COUNT);
   const maxPaintCount = brandCounts[0]?.paintCount ?? 0;
-  const totalPaintCount = brandCounts.reduce((total, { paintCount }) => total + paintCount, 0);
+  const totalPaintCount = sumNumbers(brandCounts.map(({ paintCount }) => paintCount));
 
   return (
     <ChartCard
