@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { waitForTimeout } from '../../src/backup/task';
+import { waitForTimeout } from '../../src/domain/waitForTimeout';
 import { locatePhotoFile } from '../../src/photos/photoFiles';
 import { createLinkedCollection } from '../helpers/backup';
 import { renderApp } from '../helpers/renderApp';

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { waitForTimeout } from '../../src/backup/task';
+import { waitForTimeout } from '../../src/domain/waitForTimeout';
 import { showSuccess } from '../../src/stores/snackbarStore';
 import {
   createEditedBackup,
