@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useGoBack } from '../useGoBack';
 import { brandColors } from '../../theme/colors';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import { AppPressable } from '../AppPressable';
@@ -10,6 +9,7 @@ import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { LogoMark } from '../LogoMark';
+import { useGoBack } from '../useGoBack';
 
 interface HeaderProps {
   title: string;

@@ -5,8 +5,8 @@ import { Icon } from '../../components/Icon';
 import { HeaderButton, StackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { PaintRow } from '../../components/PaintRow';
-import { EMPTY_PAINT_FILTER, type Paint } from '../../domain/paint';
 import { useGoBack } from '../../components/useGoBack';
+import { EMPTY_PAINT_FILTER, type Paint } from '../../domain/paint';
 import { usePaints } from '../../hooks/usePaints';
 import type { RootScreenProps } from '../../navigation/types';
 import {
