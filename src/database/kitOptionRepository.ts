@@ -1,8 +1,8 @@
 import { and, desc, eq, ne } from 'drizzle-orm';
 import type { KitWithCover } from '../domain/kit';
 import type { Database } from './database';
-import { selectKits } from './kitRepository';
-import { countRows, createSearchCondition, getRowId, type Page } from './queryHelpers';
+import { createKitSearchCondition, selectKits } from './kitRepository';
+import { countRows, getRowId, type Page } from './queryHelpers';
 import { kits } from './schema';
 
 /**
@@ -10,7 +10,7 @@ import { kits } from './schema';
  * separately, because no index covers the combined order.
  */
 export function listKitOptions(database: Database, query: string, page: Page): KitWithCover[] {
-  const searchCondition = createSearchCondition(kits.searchKey, query);
+  const searchCondition = createKitSearchCondition(query);
   const activeCondition = and(eq(kits.status, 'in_progress'), searchCondition);
   const sortExpressions = [desc(kits.createdAt), desc(getRowId(kits))];
 

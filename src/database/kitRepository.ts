@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, ne, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
 import type { Kit, KitCounts, KitFilter, KitSortOrder, KitWithCover } from '../domain/kit';
 import { createSortKey, normalizeText } from '../domain/textKeys';
 import type { Database } from './database';
@@ -41,10 +41,19 @@ function findKit(database: Database, condition: SQL | undefined): KitWithCover |
   return selectKits(database, { condition, sortExpressions: [], page })[0] ?? null;
 }
 
+/**
+ * Finds the matches in the search key index, so that a search reads no row that it does not return.
+ * The unary plus makes SQLite keep the index of the sort order instead of sorting every match.
+ */
+export function createKitSearchCondition(query: string): SQL | undefined {
+  const condition = createSearchCondition(kits.searchKey, query);
+  return condition && sql`+${getRowId(kits)} IN (SELECT rowid FROM ${kits} WHERE ${condition})`;
+}
+
 export function listKits(database: Database, filter: KitFilter, page: Page): KitWithCover[] {
   const condition = and(
     filter.status ? eq(kits.status, filter.status) : undefined,
-    createSearchCondition(kits.searchKey, filter.query),
+    createKitSearchCondition(filter.query),
   );
   return selectKits(database, {
     condition,

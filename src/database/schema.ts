@@ -63,6 +63,7 @@ export const kits = sqliteTable(
     index('kits_status_price').on(table.status, table.priceMinor),
     index('kits_status_completed_at').on(table.status, table.completedAt),
     index('kits_purchase_date').on(table.purchaseDate, table.priceMinor),
+    index('kits_search_key').on(table.searchKey),
     index('kits_duplicate_key').on(table.duplicateKey),
     index('kits_cover_photo').on(table.coverPhotoId),
     index('kits_grade').on(table.grade),

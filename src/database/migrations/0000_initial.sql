@@ -32,6 +32,7 @@ CREATE INDEX `kits_status_sort_key` ON `kits` (`status`,`sort_key`);--> statemen
 CREATE INDEX `kits_status_price` ON `kits` (`status`,`price_minor`);--> statement-breakpoint
 CREATE INDEX `kits_status_completed_at` ON `kits` (`status`,`completed_at`);--> statement-breakpoint
 CREATE INDEX `kits_purchase_date` ON `kits` (`purchase_date`,`price_minor`);--> statement-breakpoint
+CREATE INDEX `kits_search_key` ON `kits` (`search_key`);--> statement-breakpoint
 CREATE INDEX `kits_duplicate_key` ON `kits` (`duplicate_key`);--> statement-breakpoint
 CREATE INDEX `kits_cover_photo` ON `kits` (`cover_photo_id`);--> statement-breakpoint
 CREATE INDEX `kits_grade` ON `kits` (`grade`);--> statement-breakpoint
